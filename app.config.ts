@@ -1,0 +1,24 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const config: ExpoConfig = {
+  name: 'Aridaka',
+  slug: 'aridaka',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'app.aridaka', supportsTablet: true },
+  android: { package: 'app.aridaka', allowBackup: false },
+  experiments: { reactCompiler: true },
+  plugins: [
+    ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon.png', imageWidth: 200, backgroundColor: '#1D6049' },
+    ],
+  ],
+};
+
+export default config;

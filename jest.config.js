@@ -1,0 +1,22 @@
+const ALIAS = { '^@/(.*)$': '<rootDir>/$1' };
+/** These load React Native, and run once as iOS and once as Android. */
+const ON_PHONE = ['<rootDir>/src/device/', '<rootDir>/test/phone/'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      roots: ['<rootDir>/src', '<rootDir>/test'],
+      testPathIgnorePatterns: ON_PHONE,
+      testEnvironment: '<rootDir>/test/support/zonedEnvironment.js',
+      moduleNameMapper: ALIAS,
+    },
+    ...['ios', 'android'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ON_PHONE.map((folder) => `${folder}**/*.test.{ts,tsx}`),
+      moduleNameMapper: ALIAS,
+    })),
+  ],
+};

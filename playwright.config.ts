@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE, webServer } from './e2e/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: { ...PHONE, launchOptions, actionTimeout: 15_000, screenshot: 'only-on-failure' },
+  webServer,
+});
