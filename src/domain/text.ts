@@ -1,0 +1,15 @@
+export function codePointLength(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Control characters other than the line feed. SQLite would cut text short at a NUL. */
+const CONTROLS = /[^\n\x20-\x7e\xa0-\uffff]/g;
+
+/** Text as it is stored: trimmed, with line breaks as LF and no other control character. */
+export function cleanText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(CONTROLS, ' ').trim();
+}
+
+export function cleanLine(text: string): string {
+  return cleanText(text).replace(/\n+/g, ' ');
+}
