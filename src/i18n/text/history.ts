@@ -1,0 +1,46 @@
+import { translated } from '../translated';
+
+export const history = translated(
+  {
+    title: 'History',
+    graph: 'Balance from {{from}} to {{to}}. Lowest {{low}}, highest {{high}}.',
+    low: 'Low',
+    high: 'High',
+    hint: 'Tap an entry to change it. Hold it to see the difference.',
+    difference: 'Difference from the previous entry',
+    showDifference: 'Show the difference',
+    firstEntry: 'First entry',
+    future: 'Future date',
+    editTitle: 'Edit entry',
+    date: 'Date',
+    time: 'Time',
+    notLaterThanNow: 'An entry cannot be later than now',
+    willShow: 'This changes which entry is the latest: {{name}} will show {{amount}}.',
+    deleteEntry: 'Delete entry',
+    deleteTitle: 'Delete this entry?',
+    deleteMessage: '{{amount}} on {{day}} will be gone for good.',
+    deleteLatestMessage:
+      '{{amount}} on {{day}} will be gone for good, and {{name}} will show {{then}}.',
+  },
+  {
+    title: '履歴',
+    graph: '{{from}}から{{to}}までの残高。最低{{low}}、最高{{high}}。',
+    low: '最低',
+    high: '最高',
+    hint: 'タップで編集、長押しで前回との差額を表示します。',
+    difference: '前回との差額',
+    showDifference: '差額を表示',
+    firstEntry: '最初の記録',
+    future: '未来の日付',
+    editTitle: '履歴を編集',
+    date: '日付',
+    time: '時刻',
+    notLaterThanNow: '未来の日時にはできません',
+    willShow: '最新の履歴が入れ替わり、{{name}}の残高は{{amount}}になります。',
+    deleteEntry: '履歴を削除',
+    deleteTitle: 'この履歴を削除しますか？',
+    deleteMessage: '{{day}}の{{amount}}を完全に削除します。',
+    deleteLatestMessage:
+      '{{day}}の{{amount}}を完全に削除します。{{name}}の残高は{{then}}になります。',
+  },
+);

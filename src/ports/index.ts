@@ -1,0 +1,16 @@
+import type { Repository } from './repository';
+import type { Surface } from './surface';
+import type { Clipboard, Clock, DeviceLocale, Haptics, KeyValueStore, Lifecycle } from './system';
+
+/** All that an entry point hands to the app. */
+export interface Ports {
+  repository: Repository;
+  preferenceStore: KeyValueStore;
+  clock: Clock;
+  newId: () => string;
+  locale: DeviceLocale;
+  lifecycle: Lifecycle;
+  haptics: Haptics;
+  clipboard: Clipboard;
+  surface: Surface;
+}

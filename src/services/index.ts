@@ -1,0 +1,37 @@
+import type { i18n } from 'i18next';
+import { createI18n } from '@/src/i18n';
+import type { Ports } from '@/src/ports';
+import { createBookService, type BookService } from './book';
+import { createFormats, type Formats } from './formats';
+import { createHistoryService, type HistoryService } from './history';
+import { createNoticesService, type NoticesService } from './notices';
+import { createPreferencesService, type PreferencesService } from './preferences';
+
+export interface Services {
+  ports: Ports;
+  i18n: i18n;
+  formats: Formats;
+  book: BookService;
+  history: HistoryService;
+  preferences: PreferencesService;
+  notices: NoticesService;
+}
+
+export function createServices(ports: Ports): Services {
+  const i18n = createI18n(ports.locale.languageTags);
+  const book = createBookService(ports);
+  return {
+    ports,
+    i18n,
+    formats: createFormats(ports.locale, i18n),
+    book,
+    history: createHistoryService(ports.repository, book),
+    preferences: createPreferencesService(ports.preferenceStore),
+    notices: createNoticesService(),
+  };
+}
+
+/** Reads all that the first screen needs. It never rejects. */
+export async function startServices({ book, preferences }: Services): Promise<void> {
+  await Promise.all([book.open(), preferences.load()]);
+}
