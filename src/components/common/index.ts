@@ -1,0 +1,12 @@
+export { AmountField } from './AmountField';
+export { ChoiceSheet } from './ChoiceSheet';
+export { DaySheet } from './DaySheet';
+export { EmptyState } from './EmptyState';
+export { FaultBoundary } from './FaultBoundary';
+export { FormField } from './FormField';
+export { Keypad } from './Keypad';
+export { MonthGrid, type DayState } from './MonthGrid';
+export { spokenActions } from './spokenActions';
+export { SwipeRow } from './SwipeRow';
+export { TextDialog } from './TextDialog';
+export { TimeSheet } from './TimeSheet';

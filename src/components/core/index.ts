@@ -1,0 +1,15 @@
+export { Button } from './Button';
+export { Callout } from './Callout';
+export { Card, CardSlice } from './Card';
+export { Chip } from './Chip';
+export { ChoiceChips, ChoiceRow, type Choice } from './ChoiceRow';
+export { ControlRow } from './ControlRow';
+export { Field, type FieldHandle } from './Field';
+export { Figure, toneOfAmount, toneOfChange } from './Figure';
+export { Glyph } from './Glyph';
+export { Label, typefaceOf } from './Label';
+export { MenuRow } from './MenuRow';
+export { RoundButton } from './RoundButton';
+export { LinkRow, SwitchRow, TickRow } from './rows';
+export { Tag } from './Tag';
+export { Touchable } from './Touchable';

@@ -1,0 +1,2 @@
+export { EntryEditScreen } from './screens/EntryEditScreen';
+export { ItemHistoryScreen } from './screens/ItemHistoryScreen';

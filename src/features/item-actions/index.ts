@@ -1,0 +1,2 @@
+export { ItemSheet } from './components/ItemSheet';
+export { useItemReorder } from './hooks/useItemReorder';

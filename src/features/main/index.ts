@@ -1,0 +1,1 @@
+export { BalancesScreen } from './screens/BalancesScreen';

@@ -1,0 +1,2 @@
+export { PresetsScreen } from './screens/PresetsScreen';
+export { SettingsHomeScreen } from './screens/SettingsHomeScreen';

@@ -1,0 +1,3 @@
+export { TabColorSheet } from './components/TabColorSheet';
+export { TabSheet } from './components/TabSheet';
+export { TabStrip } from './components/TabStrip';

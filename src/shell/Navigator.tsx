@@ -1,0 +1,59 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { FaultBoundary } from '@/src/components/common';
+import type { BarRoutes, StackRoutes } from '@/src/contexts/routes';
+import { ItemEditScreen } from '@/src/features/editor';
+import { EntryEditScreen, ItemHistoryScreen } from '@/src/features/history';
+import { BalancesScreen } from '@/src/features/main';
+import { PresetsScreen, SettingsHomeScreen } from '@/src/features/settings';
+import { useLook } from '@/src/hooks/useLook';
+import { BottomBar } from './BottomBar';
+
+const Bar = createBottomTabNavigator<BarRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+const NO_HEADER = { headerShown: false };
+
+interface Guarded {
+  children: ReactElement;
+  navigation: { canGoBack(): boolean; goBack(): void };
+}
+
+function guarded({ children, navigation }: Guarded): ReactElement {
+  return (
+    <FaultBoundary onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
+      {children}
+    </FaultBoundary>
+  );
+}
+
+function BarScreens(): ReactElement {
+  return (
+    <Bar.Navigator
+      screenOptions={NO_HEADER}
+      screenLayout={guarded}
+      tabBar={(props) => <BottomBar {...props} />}
+    >
+      <Bar.Screen name="Balances" getComponent={() => BalancesScreen} />
+      <Bar.Screen name="Settings" getComponent={() => SettingsHomeScreen} />
+    </Bar.Navigator>
+  );
+}
+
+/** With `getComponent`, a screen's code does not run until it is first opened. */
+export function Navigator(): ReactElement {
+  const { background } = useLook().colors;
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
+        <Stack.Screen name="Bar" component={BarScreens} />
+        <Stack.Screen name="ItemEdit" getComponent={() => ItemEditScreen} />
+        <Stack.Screen name="ItemHistory" getComponent={() => ItemHistoryScreen} />
+        <Stack.Screen name="EntryEdit" getComponent={() => EntryEditScreen} />
+        <Stack.Screen name="Presets" getComponent={() => PresetsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
