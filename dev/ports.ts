@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deviceClipboard } from '@/src/device/clipboard';
+import { deviceLifecycle } from '@/src/device/lifecycle';
+import type { Ports } from '@/src/ports';
+import { readBrowserLocale } from './stand-ins/locale';
+import { createStorage } from './stand-ins/storage';
+import { createBrowserSurface } from './stand-ins/surface';
+import { switches } from './switches';
+
+/** The phone's own adapters where a browser can run them, and stand-ins for the rest. */
+export function createBrowserPorts(): Ports {
+  return {
+    repository: createStorage(switches.getState()),
+    preferenceStore: AsyncStorage,
+    clock: { now: () => Date.now() },
+    newId: () => crypto.randomUUID(),
+    locale: readBrowserLocale(),
+    lifecycle: deviceLifecycle,
+    haptics: { play: () => undefined },
+    clipboard: deviceClipboard,
+    surface: createBrowserSurface(),
+  };
+}
