@@ -1,0 +1,90 @@
+import { expect, type Page } from '@playwright/test';
+import { swipe } from './gestures';
+
+/** The app, as its user finds and works its controls. */
+export class AppPage {
+  constructor(readonly page: Page) {}
+
+  /** `switches` is the query of the address, such as `sample=usual&storage=failing`. */
+  async open(switches = '') {
+    await this.page.goto(`/?${switches}`);
+    await expect(this.total).toBeVisible({ timeout: 60_000 });
+  }
+
+  byId = (testId: string) => this.page.getByTestId(testId).filter({ visible: true });
+  text = (text: string | RegExp) => this.page.getByText(text).filter({ visible: true });
+  button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
+  radio = (name: string | RegExp) => this.page.getByRole('radio', { name, exact: true });
+  toggle = (name: string) => this.page.getByRole('switch', { name: new RegExp(`^${name}`) });
+  /** A tab of the strip or of the bottom bar. */
+  tab = (name: string) => this.page.getByRole('tab', { name, exact: true });
+  row = (name: string) =>
+    this.byId('item-row').filter({ has: this.page.getByText(name, { exact: true }) });
+  back = () => this.button('Back').click();
+  confirm = () => this.byId('confirm').click();
+
+  get total() {
+    return this.byId('total-amount');
+  }
+
+  /** The names of the rows, from the top. A recycled row's place in the document says nothing. */
+  names() {
+    return this.byId('item-row').evaluateAll((rows: HTMLElement[]) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+        .map((row) => row.innerText.split('\n')[0]),
+    );
+  }
+
+  async save() {
+    await this.byId('save').click();
+    await expect(this.byId('save')).toHaveCount(0);
+  }
+
+  /** Presses keys of the calculator. */
+  async keys(keys: string) {
+    for (const key of keys) await this.button(key).click();
+  }
+
+  async addTab(name: string) {
+    await this.byId('tab-add').click();
+    await this.byId('field-name').fill(name);
+    await this.save();
+  }
+
+  async addItem(name: string, amount: string | number) {
+    await this.button('New').click();
+    await this.byId('field-name').fill(name);
+    await this.byId('field-amount').fill(String(amount));
+    await this.save();
+  }
+
+  async setAmount(name: string, amount: string | number) {
+    await this.row(name).click();
+    await this.byId('field-amount').fill(String(amount));
+    await this.save();
+  }
+
+  async rowAction(name: string, action: string) {
+    await swipe(this.row(name).first());
+    await this.button(new RegExp(`^${action}`)).click();
+  }
+
+  /** Chooses from Main's "More" sheet. */
+  async more(choice: string) {
+    await this.button('More').click();
+    await this.button(new RegExp(`^${choice}`)).click();
+  }
+
+  /** Works a control in Settings, and returns to Main. */
+  async inSettings(work: () => Promise<unknown>) {
+    await this.byId('open-settings').click();
+    await work();
+    await this.tab('Balances').click();
+  }
+
+  /** Sets the clock, which then runs on. The browser is in Tokyo. */
+  setClock(localTime: string) {
+    return this.page.clock.setSystemTime(new Date(`${localTime}+09:00`));
+  }
+}

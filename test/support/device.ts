@@ -1,0 +1,53 @@
+import { createSqlRepository } from '@/src/data/repositories/sqlRepository';
+import type { Ports } from '@/src/ports';
+import type { AppPhase } from '@/src/ports/system';
+import { createServices, startServices } from '@/src/services';
+import { createSqlJsFile } from './sqlJsFile';
+import { local } from './time';
+import { userOf } from './user';
+
+/** A phone whose storage outlives the app. `launch` starts the app on it, again and again. */
+export function createDevice(overrides: Partial<Ports> = {}, file = createSqlJsFile()) {
+  const listeners = new Set<(phase: AppPhase) => void>();
+  const preferences = new Map<string, string>();
+  let ids = 0;
+
+  const device = {
+    file,
+    preferences,
+    now: local('2026-04-15 10:00'),
+    clipboard: '',
+    enter: (phase: AppPhase) => listeners.forEach((listener) => listener(phase)),
+
+    async launch() {
+      listeners.clear();
+      const services = createServices({
+        repository: createSqlRepository(file),
+        preferenceStore: {
+          getItem: async (key) => preferences.get(key) ?? null,
+          setItem: async (key, value) => void preferences.set(key, value),
+        },
+        clock: { now: () => device.now },
+        newId: () => `id-${++ids}`,
+        locale: {
+          languageTags: ['en-US'],
+          currencySymbol: '$',
+          uses24HourClock: true,
+          firstWeekday: 0,
+        },
+        lifecycle: {
+          onChange(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+          },
+        },
+        haptics: { play: () => {} },
+        clipboard: { copy: async (text) => void (device.clipboard = text) },
+        ...overrides,
+      } as Ports);
+      await startServices(services);
+      return userOf(services);
+    },
+  };
+  return device;
+}
