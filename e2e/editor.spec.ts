@@ -78,7 +78,7 @@ test('limits are explained beside their fields, and nothing typed is cut', async
   await app.byId('field-name').fill('銀'.repeat(41));
   await app.byId('field-comment').fill('x'.repeat(201));
   for (const limit of [40, 200]) await expect(app.text(`Up to ${limit} characters`)).toBeVisible();
-  await app.byId('field-name').press('Backspace');
+  for (const key of ['End', 'Backspace']) await app.byId('field-name').press(key);
   await app.button('Clear Comment').tap();
   await app.button('Currency symbol: $').tap();
   await app.button('Type another symbol').tap();

@@ -59,3 +59,6 @@
   margin: 0;
   white-space: pre-wrap;
 }
+::selection {
+  background: #7dd3a866;
+}

@@ -11,7 +11,6 @@ import { StyleSheet, View, type TextInputSelectionChangeEvent } from 'react-nati
 import { FONT, SPACE } from '@/src/constants/tokens';
 import type { Cents } from '@/src/domain/amounts/cents';
 import type { AmountEntry } from '@/src/hooks/useAmountEntry';
-import { useLook } from '@/src/hooks/useLook';
 import { Field, type FieldHandle } from '../core';
 import { AmountResult } from './AmountResult';
 
@@ -39,9 +38,8 @@ export function AmountField({
   onSubmit,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useLook();
   const field = useRef<FieldHandle>(null);
-  const allSelected = useRef(false);
+  const allSelected = useRef<boolean>(null);
   const { draft, touched } = entry;
   useImperativeHandle(ref, () => ({ focus: () => field.current?.focus() }), []);
 
@@ -67,7 +65,8 @@ export function AmountField({
         lead={lead}
         value={draft.formula}
         placeholder={entry.cents === null ? undefined : '0'}
-        onChangeText={(text) => entry.edit(text, allSelected.current)}
+        selection={draft.replaceable ? { start: 0, end: draft.formula.length } : undefined}
+        onChangeText={(text) => entry.edit(text, allSelected.current ?? draft.replaceable)}
         onSelectionChange={followSelection}
         onSubmitEditing={onSubmit}
         blurOnSubmit={false}
@@ -75,11 +74,7 @@ export function AmountField({
         showSoftInputOnFocus={false}
         autoCorrect={false}
         autoFocus={autoFocus}
-        style={[
-          styles.input,
-          { fontSize: fontSizeFor(draft.formula) },
-          draft.replaceable && { color: colors.muted },
-        ]}
+        style={[styles.input, { fontSize: fontSizeFor(draft.formula) }]}
       />
       <AmountResult entry={entry} previous={previous} />
     </View>

@@ -69,6 +69,7 @@ export function Field({
           maxFontSizeMultiplier={MAX_SYSTEM_SCALE}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
+          selectionColor={colors.mint}
           style={[styles.input, style]}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

@@ -90,6 +90,11 @@ describe('a paste', () => {
     expect(outcome(insert(draftOf('600÷'), '2*3'))).toBe('100.00');
   });
 
+  test('that starts with an operator or a separator continues the digits before it', () => {
+    expect(outcome(insert(draftOf('2'), '+3×4'))).toBe('14.00');
+    expect(outcome(insert(draftOf('1'), ',234.5'))).toBe('1234.50');
+  });
+
   test('over the selected text replaces it, even with text that starts the same', () => {
     expect(editDraft(old(50_000n), '5000', true, '.').formula).toBe('5000');
     expect(editDraft(old(100n), '1,000', true, '.').formula).toBe('1000');

@@ -43,5 +43,8 @@ export function editDraft(
   const inserted = appended ? text.slice(draft.formula.length) : text;
   const base = appended || draft.replaceable ? draft : draftOf('');
   if (inserted.length <= 1) return typed(base, inserted, decimalSign);
-  return pasted(draft, base.replaceable ? '' : base.formula, inserted, decimalSign);
+  const head = base.replaceable ? '' : base.formula;
+  // A paste such as "+3" or ",500" has no meaning apart from the digits before it.
+  const continues = /\d$/.test(head) && /^[.,+×÷]/.test(keypadSpelling(inserted));
+  return continues ? pasted(draft, '', text, decimalSign) : pasted(draft, head, inserted, decimalSign);
 }
