@@ -169,11 +169,7 @@ test('a double tap cycles the eight totals, and the card chooses the compared ta
 test('a total over two symbols carries neither, and shows a subtotal for each', async ({ app }) => {
   await app.open();
   await app.addItem('Dollars', 2500);
-  await app.addItem('Yen', 2500);
-  await app.row('Yen').tap();
-  await app.button('Currency symbol: $').tap();
-  await app.radio('¥').tap();
-  await app.save();
+  await app.addItem('Yen', 2500, '¥');
   await expect(app.total).toHaveText('5,000');
   await expect(app.text('Mixed symbols').locator('..')).toHaveText(/\$ 2,500.*¥ 2,500/);
 });

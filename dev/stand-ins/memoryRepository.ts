@@ -61,14 +61,9 @@ export function createMemoryRepository(): Repository {
       data = next;
       return standings;
     },
-    async listEntries({ itemId, tabId, from = -Infinity, to = Infinity, afterId, limit }) {
+    async listEntries({ itemId, from = -Infinity, to = Infinity, afterId, limit }) {
       const listed = data.items
-        .filter(
-          (item) =>
-            item.deletedAt === null &&
-            item.id === (itemId ?? item.id) &&
-            item.tabId === (tabId ?? item.tabId),
-        )
+        .filter((item) => item.deletedAt === null && item.id === (itemId ?? item.id))
         .flatMap((item) => data.lines.get(item.id) ?? [])
         .filter((entry) => entry.recordedAt >= from && entry.recordedAt <= to)
         .sort(newestFirst);

@@ -15,12 +15,14 @@ export class AppPage {
   text = (text: string | RegExp) => this.page.getByText(text).filter({ visible: true });
   button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
   radio = (name: string | RegExp) => this.page.getByRole('radio', { name, exact: true });
+  checkbox = (name: string) => this.page.getByRole('checkbox', { name: new RegExp(`^${name}`) });
   toggle = (name: string) => this.page.getByRole('switch', { name: new RegExp(`^${name}`) });
   /** A tab of the strip or of the bottom bar. */
   tab = (name: string) => this.page.getByRole('tab', { name, exact: true });
   row = (name: string) =>
     this.byId('item-row').filter({ has: this.page.getByText(name, { exact: true }) });
   back = () => this.button('Back').click();
+  clipboard = () => this.page.evaluate(() => navigator.clipboard.readText());
   confirm = () => this.byId('confirm').click();
 
   get total() {
@@ -52,10 +54,11 @@ export class AppPage {
     await this.save();
   }
 
-  async addItem(name: string, amount: string | number) {
+  async addItem(name: string, amount: string | number, symbol?: string) {
     await this.button('New').click();
     await this.byId('field-name').fill(name);
     await this.byId('field-amount').fill(String(amount));
+    if (symbol) await this.choose('Currency symbol', symbol);
     await this.save();
   }
 
@@ -68,6 +71,12 @@ export class AppPage {
   async rowAction(name: string, action: string) {
     await swipe(this.row(name).first());
     await this.button(new RegExp(`^${action}`)).click();
+  }
+
+  /** Opens the picker whose name starts so, and picks from its sheet. */
+  async choose(picker: string, choice: string) {
+    await this.button(new RegExp(`^${picker}`)).click();
+    await this.page.getByRole('dialog').getByRole('radio', { name: choice, exact: true }).click();
   }
 
   /** Chooses from Main's "More" sheet. */

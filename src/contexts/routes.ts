@@ -3,6 +3,8 @@ import type { Instant } from '@/src/domain/time';
 /** The bottom bar's screens. */
 export type BarRoutes = {
   Balances: undefined;
+  Yearly: undefined;
+  Log: undefined;
   Settings: undefined;
 };
 

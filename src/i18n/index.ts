@@ -1,17 +1,6 @@
 import { createInstance, type i18n } from 'i18next';
-import { amount } from './text/amount';
-import { common } from './text/common';
-import { editor } from './text/editor';
-import { history } from './text/history';
-import { item } from './text/item';
-import { main } from './text/main';
-import { settings } from './text/settings';
-import { shell } from './text/shell';
-import { tabs } from './text/tabs';
-import { total } from './text/total';
+import * as AREAS from './text';
 import type { Language } from './translated';
-
-const AREAS = { amount, common, editor, history, item, main, settings, shell, tabs, total };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

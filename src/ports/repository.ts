@@ -4,7 +4,6 @@ import type { Instant } from '@/src/domain/time';
 
 export interface EntryQuery {
   itemId?: string;
-  tabId?: string;
   /** Both ends are included. */
   from?: Instant;
   to?: Instant;

@@ -6,6 +6,7 @@ import {
   amountText,
   changeText,
   numberStyleOf,
+  shortText,
   type NumberStyle,
 } from '@/src/domain/amounts/display';
 import type { Instant } from '@/src/domain/time';
@@ -18,7 +19,11 @@ export interface Formats {
   numbers: NumberStyle;
   amount(cents: Cents, symbol?: string): string;
   change(cents: Cents): string;
+  /** For the round figures of an axis. */
+  short(cents: Cents): string;
   date(at: Instant, pattern?: DatePattern): string;
+  /** A month in the least room: its first letter, or its number. */
+  monthInitial(at: Instant): string;
   /** As short as `now` allows: "Today", "Mar 5" or "Mar 5, 2024". */
   nearDate(at: Instant, now: Instant): string;
   time(at: Instant): string;
@@ -27,6 +32,7 @@ export interface Formats {
 export function createFormats(locale: DeviceLocale, { t, language }: i18n): Formats {
   const numbers = numberStyleOf(locale.languageTags[0]);
   const patterns = t('common.pattern', { returnObjects: true });
+  const largeUnits = t('common.largeUnits', { returnObjects: true });
   const write = (at: Instant, pattern: keyof typeof patterns = 'day'): string =>
     dayjs(at).locale(language).format(patterns[pattern]);
 
@@ -34,7 +40,9 @@ export function createFormats(locale: DeviceLocale, { t, language }: i18n): Form
     numbers,
     amount: (cents, symbol = '') => amountText(cents, symbol, numbers),
     change: (cents) => changeText(cents, numbers),
+    short: (cents) => shortText(cents, largeUnits, numbers),
     date: write,
+    monthInitial: (at) => /\d+|./.exec(write(at, 'monthOfYear'))?.[0] ?? '',
     nearDate(at, now) {
       const today = dayjs(now);
       if (today.isSame(at, 'day')) return t('common.today');

@@ -6,8 +6,10 @@ import { FaultBoundary } from '@/src/components/common';
 import type { BarRoutes, StackRoutes } from '@/src/contexts/routes';
 import { ItemEditScreen } from '@/src/features/editor';
 import { EntryEditScreen, ItemHistoryScreen } from '@/src/features/history';
+import { UpdateLogScreen } from '@/src/features/log';
 import { BalancesScreen } from '@/src/features/main';
 import { PresetsScreen, SettingsHomeScreen } from '@/src/features/settings';
+import { YearlyHistoryScreen } from '@/src/features/yearly';
 import { useLook } from '@/src/hooks/useLook';
 import { BottomBar } from './BottomBar';
 
@@ -36,6 +38,8 @@ function BarScreens(): ReactElement {
       tabBar={(props) => <BottomBar {...props} />}
     >
       <Bar.Screen name="Balances" getComponent={() => BalancesScreen} />
+      <Bar.Screen name="Yearly" getComponent={() => YearlyHistoryScreen} />
+      <Bar.Screen name="Log" getComponent={() => UpdateLogScreen} />
       <Bar.Screen name="Settings" getComponent={() => SettingsHomeScreen} />
     </Bar.Navigator>
   );

@@ -28,7 +28,7 @@ test('a duplicate tab has new items with one entry each, and a name that fits', 
   await user.run(editTab, id, { name: 'Twenty letters long.' });
   const { tabs } = await user.run(duplicateTab, id, ' copy');
   expect(user.names('Twenty letters  copy')).toEqual(['A', 'B']);
-  expect(await user.history.listEntries({ tabId: tabs![0].id })).toMatchObject([
+  expect(await user.history.listEntries({ itemId: items![0].id })).toMatchObject([
     { kind: 'add' },
     { kind: 'add' },
   ]);

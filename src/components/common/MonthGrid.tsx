@@ -7,11 +7,12 @@ import { makeStyles } from '@/src/hooks/useLook';
 import { useServices } from '@/src/hooks/useServices';
 import { Label, Touchable } from '../core';
 
-export type DayState = 'closed' | 'open' | 'marked' | 'chosen';
+/** A closed day cannot be picked, and a quiet one is only there to be read. */
+export type DayState = 'closed' | 'quiet' | 'open' | 'marked' | 'chosen';
 
 interface Props {
   month: Instant;
-  /** Days are given as their noon. A closed one cannot be pressed. */
+  /** Days are given as their noon. */
   stateOf: (day: Instant) => DayState;
   onPress: (day: Instant) => void;
 }
@@ -24,6 +25,19 @@ export function MonthGrid({ month, stateOf, onPress }: Props): ReactElement {
   function cell(day: Instant | null, column: number): ReactElement {
     if (day === null) return <View key={column} style={styles.cell} />;
     const state = stateOf(day);
+    const number = (
+      <Label
+        kind="label"
+        tone={state === 'quiet' ? 'muted' : 'text'}
+        maxFontSizeMultiplier={1.2}
+        style={state === 'chosen' && styles.chosenText}
+      >
+        {dayjs(day).date()}
+      </Label>
+    );
+    if (state === 'quiet') {
+      return (<View key={column} aria-hidden style={styles.cell}>{number}</View>);
+    }
     return (
       <Touchable
         key={column}
@@ -41,13 +55,7 @@ export function MonthGrid({ month, stateOf, onPress }: Props): ReactElement {
             state === 'chosen' && styles.chosen,
           ]}
         >
-          <Label
-            kind="label"
-            maxFontSizeMultiplier={1.2}
-            style={state === 'chosen' && styles.chosenText}
-          >
-            {dayjs(day).date()}
-          </Label>
+          {number}
         </View>
       </Touchable>
     );

@@ -1,12 +1,18 @@
 export { AmountField } from './AmountField';
+export { AmountLines } from './AmountLines';
+export { ChoicePicker } from './ChoicePicker';
 export { ChoiceSheet } from './ChoiceSheet';
 export { DaySheet } from './DaySheet';
 export { EmptyState } from './EmptyState';
 export { FaultBoundary } from './FaultBoundary';
 export { FormField } from './FormField';
+export { GroupedList, type GroupedListHandle, type RowGroup } from './GroupedList';
+export { itemGroups, ItemTick } from './ItemChecklist';
 export { Keypad } from './Keypad';
 export { MonthGrid, type DayState } from './MonthGrid';
+export { NoItems } from './NoItems';
 export { spokenActions } from './spokenActions';
+export { SumBlock, type SumFact } from './SumBlock';
 export { SwipeRow } from './SwipeRow';
 export { TextDialog } from './TextDialog';
 export { TimeSheet } from './TimeSheet';

@@ -11,5 +11,6 @@ export { Label, typefaceOf } from './Label';
 export { MenuRow } from './MenuRow';
 export { RoundButton } from './RoundButton';
 export { LinkRow, SwitchRow, TickRow } from './rows';
+export { SmallPrint } from './SmallPrint';
 export { Tag } from './Tag';
 export { Touchable } from './Touchable';

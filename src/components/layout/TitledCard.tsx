@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/src/constants/tokens';
 import { makeStyles } from '@/src/hooks/useLook';
-import { Label } from '../core';
+import { Label, SmallPrint } from '../core';
 
 interface Props {
   title?: string;
@@ -24,11 +24,7 @@ export function TitledCard({ title, note, children }: Props): ReactElement {
       <View style={styles.card}>
         {Children.map(children, (row) => row && <View style={styles.row}>{row}</View>)}
       </View>
-      {note !== undefined && (
-        <Label kind="caption" tone="muted" style={styles.words}>
-          {note}
-        </Label>
-      )}
+      {note !== undefined && <SmallPrint text={note} />}
     </View>
   );
 }

@@ -7,7 +7,6 @@ import { centsOrNull, NEWEST_FIRST } from './bookQueries';
 
 const CONDITIONS = [
   ['itemId', 'line.itemId = $itemId'],
-  ['tabId', 'items.tabId = $tabId'],
   ['from', 'line.recordedAt >= $from'],
   ['to', 'line.recordedAt <= $to'],
   [

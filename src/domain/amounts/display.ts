@@ -55,3 +55,17 @@ export function changeText(cents: Cents, style: NumberStyle): string {
   if (cents === 0n) return '±0';
   return (cents < 0n ? MINUS : '+') + groupedText(cents, style);
 }
+
+/** Names for large numbers: the first stands for `zeros` zeros, and each next for as many more. */
+export interface LargeUnits {
+  zeros: number;
+  names: readonly string[];
+}
+
+/** A round amount for an axis: `500`, `1.5M`, `−20万`. */
+export function shortText(cents: Cents, { zeros, names }: LargeUnits, style: NumberStyle): string {
+  const rank = Math.min(names.length, Math.floor((digitsOf(cents).whole.length - 1) / zeros));
+  const scaled = cents / BigInt('1'.padEnd(rank * zeros + 1, '0'));
+  const text = amountText(scaled, '', style);
+  return (scaled % 100n === 0n ? text : text.replace(/0$/, '')) + (names[rank - 1] ?? '');
+}

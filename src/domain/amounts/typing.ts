@@ -46,5 +46,7 @@ export function editDraft(
   const head = base.replaceable ? '' : base.formula;
   // A paste such as "+3" or ",500" has no meaning apart from the digits before it.
   const continues = /\d$/.test(head) && /^[.,+×÷]/.test(keypadSpelling(inserted));
-  return continues ? pasted(draft, '', text, decimalSign) : pasted(draft, head, inserted, decimalSign);
+  return continues
+    ? pasted(draft, '', text, decimalSign)
+    : pasted(draft, head, inserted, decimalSign);
 }

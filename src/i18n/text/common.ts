@@ -3,7 +3,7 @@ import { translated } from '../translated';
 export const common = translated(
   {
     appName: 'Aridaka',
-    add: 'Add',
+    addBalance: 'Add a balance',
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
@@ -60,12 +60,13 @@ export const common = translated(
       time12: 'h:mm A',
       time24: 'HH:mm',
     },
+    largeUnits: { zeros: 3, names: ['K', 'M', 'B', 'T'] },
     today: 'Today',
     yesterday: 'Yesterday',
   },
   {
     appName: 'Aridaka',
-    add: '追加',
+    addBalance: '残高を追加',
     back: '戻る',
     cancel: 'キャンセル',
     close: '閉じる',
@@ -121,6 +122,7 @@ export const common = translated(
       time12: 'Ah:mm',
       time24: 'HH:mm',
     },
+    largeUnits: { zeros: 4, names: ['万', '億', '兆'] },
     today: '今日',
     yesterday: '昨日',
   },

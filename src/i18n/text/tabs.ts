@@ -3,6 +3,7 @@ import { translated } from '../translated';
 export const tabs = translated(
   {
     add: 'Add tab',
+    picker: 'Tab',
     newTitle: 'New tab',
     name: 'Tab name',
     rename: 'Rename',
@@ -30,6 +31,7 @@ export const tabs = translated(
   },
   {
     add: 'タブを追加',
+    picker: 'タブ',
     newTitle: '新しいタブ',
     name: 'タブ名',
     rename: '名前を変更',

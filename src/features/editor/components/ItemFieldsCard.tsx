@@ -1,8 +1,9 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AmountField, FormField } from '@/src/components/common';
 import { Callout, Card, type FieldHandle } from '@/src/components/core';
+import { ChipRow } from '@/src/components/layout';
 import { LIMITS } from '@/src/constants/limits';
 import { dayEnd } from '@/src/domain/time';
 import { useServices } from '@/src/hooks/useServices';
@@ -40,9 +41,9 @@ export function ItemFieldsCard({ form, round }: { form: ItemForm; round: Round }
           autoFocus={item !== undefined}
           onSubmit={form.save}
         />
-        <View style={styles.chip}>
+        <ChipRow>
           <AsOfChip asOf={asOf} onChange={round.setAsOf} />
-        </View>
+        </ChipRow>
         {item && asOf !== null && item.recordedAt > dayEnd(asOf) && (
           <Callout
             text={t('editor.laterEntry', {
@@ -63,5 +64,3 @@ export function ItemFieldsCard({ form, round }: { form: ItemForm; round: Round }
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ chip: { alignItems: 'flex-start' } });

@@ -2,11 +2,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AmountField, DaySheet, Keypad, TimeSheet } from '@/src/components/common';
 import { Button, Callout, Card, Chip, Label } from '@/src/components/core';
-import { ButtonRow, PageBody, PageFoot } from '@/src/components/layout';
-import { SPACE } from '@/src/constants/tokens';
+import { ButtonRow, ChipRow, PageBody, PageFoot } from '@/src/components/layout';
 import { movedToDay, type Instant } from '@/src/domain/time';
 import { useServices } from '@/src/hooks/useServices';
 import { useEntryForm, type EntrySubject } from '../hooks/useEntryForm';
@@ -31,7 +29,7 @@ export function EntryEditor({ subject }: { subject: EntrySubject }): ReactElemen
       <PageBody>
         <Card>
           <Label kind="heading">{subject.item.name}</Label>
-          <View style={styles.chips}>
+          <ChipRow>
             <Chip
               icon={CalendarDays}
               label={date}
@@ -44,7 +42,7 @@ export function EntryEditor({ subject }: { subject: EntrySubject }): ReactElemen
               aria-label={`${t('history.time')}: ${time}`}
               onPress={() => setPicking('time')}
             />
-          </View>
+          </ChipRow>
           <AmountField autoFocus entry={amount} previous={subject.entry.amount} onSubmit={save} />
         </Card>
       </PageBody>
@@ -71,7 +69,3 @@ export function EntryEditor({ subject }: { subject: EntrySubject }): ReactElemen
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
-});

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { CardSlice, Label } from '@/src/components/core';
-import { SPACE } from '@/src/constants/tokens';
+import { GroupedList } from '@/src/components/common';
+import { SmallPrint } from '@/src/components/core';
 import type { Item } from '@/src/domain/book/model';
 import type { Instant } from '@/src/domain/time';
 import { useEntryPages } from '@/src/hooks/useEntryPages';
@@ -17,42 +15,31 @@ export function EntryList({ item, now }: { item: Item; now: Instant }): ReactEle
   const { entries = [], loadMore } = useEntryPages(item.id);
   const [heldId, setHeldId] = useState<string | null>(null);
   return (
-    <FlashList
-      data={entries}
+    <GroupedList
+      groups={[{ rows: entries }]}
       onEndReached={loadMore}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.head}>
+      head={
+        <>
           <BalanceCard item={item} now={now} />
-          <Label kind="caption" tone="muted" style={styles.hint}>
-            {t('history.hint')}
-          </Label>
-        </View>
+          <SmallPrint text={t('history.hint')} />
+        </>
       }
-      renderItem={({ item: entry, index }) => (
-        <CardSlice first={index === 0} last={index === entries.length - 1}>
-          <HistoryRow
-            entry={entry}
-            symbol={item.currencySymbol}
-            future={entry.recordedAt > now}
-            held={entry.id === heldId}
-            onHold={() => setHeldId(entry.id)}
-            onPress={() =>
-              navigation.navigate('EntryEdit', {
-                itemId: item.id,
-                entryId: entry.id,
-                recordedAt: entry.recordedAt,
-              })
-            }
-          />
-        </CardSlice>
+      renderRow={(entry) => (
+        <HistoryRow
+          entry={entry}
+          symbol={item.currencySymbol}
+          future={entry.recordedAt > now}
+          held={entry.id === heldId}
+          onHold={() => setHeldId(entry.id)}
+          onPress={() =>
+            navigation.navigate('EntryEdit', {
+              itemId: item.id,
+              entryId: entry.id,
+              recordedAt: entry.recordedAt,
+            })
+          }
+        />
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: SPACE.lg },
-  head: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-  hint: { paddingHorizontal: SPACE.xs },
-});

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { spokenActions } from '@/src/components/common';
-import { Figure, Label, Tag, toneOfAmount, toneOfChange, Touchable } from '@/src/components/core';
+import { AmountLines, spokenActions } from '@/src/components/common';
+import { Figure, Label, Tag, toneOfChange, Touchable } from '@/src/components/core';
 import { Split } from '@/src/components/layout';
 import { LONG_PRESS_MS, SPACE } from '@/src/constants/tokens';
 import { differenceOf } from '@/src/domain/book/entries';
@@ -31,21 +31,14 @@ export function HistoryRow({ entry, symbol, future, held, onHold, onPress }: Pro
       delayLongPress={LONG_PRESS_MS}
       onLongPress={onHold}
       onPress={onPress}
-      style={styles.row}
       {...spokenActions({ [t('history.showDifference')]: onHold })}
     >
-      <Split
-        end={
-          <Figure tone={toneOfAmount(entry.amount)} text={formats.amount(entry.amount, symbol)} />
-        }
-      >
-        <Label>{formats.date(entry.recordedAt)}</Label>
-      </Split>
-      <Split end={future && <Tag tone="warning" text={t('history.future')} />}>
-        <Label kind="caption" tone="muted">
-          {[formats.time(entry.recordedAt), entry.comment].filter(Boolean).join(' · ')}
-        </Label>
-      </Split>
+      <AmountLines
+        title={formats.date(entry.recordedAt)}
+        value={{ amount: entry.amount, currencySymbol: symbol }}
+        notes={[formats.time(entry.recordedAt), entry.comment]}
+        aside={future && <Tag tone="warning" text={t('history.future')} />}
+      />
       {held && (
         <View aria-live="polite" style={styles.difference}>
           <Split
@@ -66,9 +59,9 @@ export function HistoryRow({ entry, symbol, future, held, onHold, onPress }: Pro
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { gap: 2, paddingHorizontal: SPACE.lg, paddingVertical: 10, userSelect: 'none' },
   difference: {
-    marginTop: SPACE.xs,
+    marginHorizontal: SPACE.lg,
+    marginBottom: 10,
     padding: 10,
     borderRadius: 10,
     backgroundColor: colors.sunken,

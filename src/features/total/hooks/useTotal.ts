@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { SumFact } from '@/src/components/common';
 import { cycleTotalMode } from '@/src/domain/actions/settings';
 import { isMixed, type Sum } from '@/src/domain/amounts/sum';
 import { colorIndexOf } from '@/src/domain/book/lookup';
@@ -7,14 +8,15 @@ import { lastMonthEnd } from '@/src/domain/time';
 import { useAction } from '@/src/hooks/useAction';
 import { useBook } from '@/src/hooks/useBook';
 import { useServices } from '@/src/hooks/useServices';
-import { useShownAmounts } from '@/src/hooks/useShownAmounts';
+import { useShownAmounts, type ShownAmounts } from '@/src/hooks/useShownAmounts';
 import { useTabName } from '@/src/hooks/useTabName';
 
 export interface Total {
   label: string;
-  figure: string;
+  sum: Sum;
+  write: ShownAmounts['amount'];
   /** The small print: only what applies. */
-  facts: { name: string; figures: string[] }[];
+  facts: SumFact[];
   colorIndex: number | null;
   hidden: boolean;
   toggleHidden: () => void;
@@ -56,15 +58,11 @@ export function useTotal(openTabId: string | null): Total {
   const summary = summarizeTotal(book, openTabId);
   const { sum, change, grandTotal, leftOut } = summary;
 
-  const fact = (name: string, part: Sum): Total['facts'][number] => ({
+  const fact = (name: string, part: Sum): SumFact => ({
     name: isMixed(part) ? t('total.mixedFact', { name }) : name,
     figures: [shown.amount(part.amount, part.currencySymbol)],
   });
   const facts = [
-    isMixed(sum) && {
-      name: t('common.mixed'),
-      figures: sum.subtotals.map((part) => shown.amount(part.amount, part.currencySymbol)),
-    },
     change !== null && {
       name: t('total.sinceMonthEnd', { day: formats.date(lastMonthEnd(now), 'dayOfYear') }),
       figures: [shown.change(change)],
@@ -80,7 +78,8 @@ export function useTotal(openTabId: string | null): Total {
 
   return {
     label: labelOf(summary),
-    figure: shown.amount(sum.amount, sum.currencySymbol),
+    sum,
+    write: shown.amount,
     facts,
     colorIndex: colorIndexOf(book.tabs, openTabId),
     hidden: shown.hidden,

@@ -1,0 +1,2 @@
+export { PeriodPicker } from './components/PeriodPicker';
+export { YearlyHistoryScreen } from './screens/YearlyHistoryScreen';

@@ -1,0 +1,12 @@
+export { amount } from './amount';
+export { common } from './common';
+export { editor } from './editor';
+export { history } from './history';
+export { item } from './item';
+export { log } from './log';
+export { main } from './main';
+export { settings } from './settings';
+export { shell } from './shell';
+export { tabs } from './tabs';
+export { total } from './total';
+export { yearly } from './yearly';
