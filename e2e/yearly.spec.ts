@@ -35,7 +35,9 @@ test('acceptance 8: backdated entry', async ({ app }) => {
   await expect(app.byId('month-row')).toHaveText([/April.*1,500.*±0/, /March.*1,500$/]);
 });
 
-test('one tab has a calendar that follows the chosen month, and leads to histories', async ({ app }) => {
+test('one tab has a calendar that follows the chosen month, and leads to histories', async ({
+  app,
+}) => {
   await keepTwoMonths(app);
   await app.setClock('2026-04-18T10:00');
   await app.addItem('Wallet', 20);
@@ -72,6 +74,9 @@ test('the graph and the log follow selecting and deleting', async ({ app }) => {
   await app.rowAction('Savings', 'Select');
   await app.tab('Yearly').tap();
   await expect(app.byId('month-total')).toHaveText('$ −300');
+  await expect
+    .poll(() => app.paintedShare(app.page.locator('canvas'), 'red'))
+    .toBeGreaterThan(0.05);
   await app.tab('Balances').tap();
   await app.rowAction('Card', 'Delete');
   await app.tab('Yearly').tap();
@@ -89,7 +94,10 @@ test('mixed symbols can be looked at one at a time', async ({ app }) => {
   await expect(app.byId('month-total')).toHaveText('€ 200');
 });
 
-test('ten years open on the latest months and scroll back, and the period can be set', async ({ app, page }) => {
+test('ten years open on the latest months and scroll back, and the period can be set', async ({
+  app,
+  page,
+}) => {
   await app.setClock('2026-12-15T10:00');
   await app.open('sample=heavy');
   await app.tab('Yearly').tap();

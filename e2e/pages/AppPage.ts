@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { swipe } from './gestures';
 
 /** The app, as its user finds and works its controls. */
@@ -35,6 +35,30 @@ export class AppPage {
       rows
         .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
         .map((row) => row.innerText.split('\n')[0]),
+    );
+  }
+
+  /** The share of an element's pixels, as they are on screen, that are plainly red or green. */
+  async paintedShare(element: Locator, color: 'red' | 'green') {
+    const picture = (await element.screenshot()).toString('base64');
+    return this.page.evaluate(
+      async ([png, wanted]) => {
+        const image = await createImageBitmap(
+          await (await fetch(`data:image/png;base64,${png}`)).blob(),
+        );
+        const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d')!;
+        canvas.drawImage(image, 0, 0);
+        const pixels = new DataView(
+          canvas.getImageData(0, 0, image.width, image.height).data.buffer,
+        );
+        let matches = 0;
+        for (let at = 0; at < pixels.byteLength; at += 4) {
+          const redness = pixels.getUint8(at) - pixels.getUint8(at + 1);
+          if (wanted === 'red' ? redness > 80 : redness < -80) matches += 1;
+        }
+        return matches / (image.width * image.height);
+      },
+      [picture, color],
     );
   }
 

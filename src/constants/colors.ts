@@ -77,3 +77,17 @@ export const TAB_SWATCHES = [
 
 /** The strength, as a hex alpha, at which a tab's colour tints the list behind its rows. */
 export const TAB_TINT_ALPHA = '12';
+
+/** For the slices of a pie, largest first. They stand out on both the light and the dark card. */
+export const SLICE_COLORS = [
+  '#2F9E6E',
+  '#4F7FDB',
+  '#D98A2B',
+  '#A268C9',
+  '#D9655C',
+  '#2AA1B3',
+  '#8F9A2E',
+  '#D264A0',
+  '#7A74E0',
+  '#A9795A',
+];

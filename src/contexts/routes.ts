@@ -4,6 +4,7 @@ import type { Instant } from '@/src/domain/time';
 export type BarRoutes = {
   Balances: undefined;
   Yearly: undefined;
+  Pie: undefined;
   Log: undefined;
   Settings: undefined;
 };
@@ -15,7 +16,11 @@ export type StackRoutes = {
   ItemEdit: { tabId: string | null; itemId?: string };
   ItemHistory: { itemId: string };
   EntryEdit: { itemId: string; entryId: string; recordedAt: Instant };
+  Combine: undefined;
+  Trash: undefined;
+  Help: undefined;
   Presets: undefined;
+  TabColors: undefined;
 };
 
 export interface RouteProps<Name extends keyof StackRoutes> {

@@ -4,11 +4,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { FaultBoundary } from '@/src/components/common';
 import type { BarRoutes, StackRoutes } from '@/src/contexts/routes';
+import { CombineScreen } from '@/src/features/combine';
 import { ItemEditScreen } from '@/src/features/editor';
+import { HelpScreen } from '@/src/features/help';
 import { EntryEditScreen, ItemHistoryScreen } from '@/src/features/history';
 import { UpdateLogScreen } from '@/src/features/log';
 import { BalancesScreen } from '@/src/features/main';
+import { PieScreen } from '@/src/features/pie';
 import { PresetsScreen, SettingsHomeScreen } from '@/src/features/settings';
+import { TabColorsScreen } from '@/src/features/tabs';
+import { TrashScreen } from '@/src/features/trash';
 import { YearlyHistoryScreen } from '@/src/features/yearly';
 import { useLook } from '@/src/hooks/useLook';
 import { BottomBar } from './BottomBar';
@@ -39,6 +44,7 @@ function BarScreens(): ReactElement {
     >
       <Bar.Screen name="Balances" getComponent={() => BalancesScreen} />
       <Bar.Screen name="Yearly" getComponent={() => YearlyHistoryScreen} />
+      <Bar.Screen name="Pie" getComponent={() => PieScreen} />
       <Bar.Screen name="Log" getComponent={() => UpdateLogScreen} />
       <Bar.Screen name="Settings" getComponent={() => SettingsHomeScreen} />
     </Bar.Navigator>
@@ -57,6 +63,10 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="ItemHistory" getComponent={() => ItemHistoryScreen} />
         <Stack.Screen name="EntryEdit" getComponent={() => EntryEditScreen} />
         <Stack.Screen name="Presets" getComponent={() => PresetsScreen} />
+        <Stack.Screen name="TabColors" getComponent={() => TabColorsScreen} />
+        <Stack.Screen name="Combine" getComponent={() => CombineScreen} />
+        <Stack.Screen name="Trash" getComponent={() => TrashScreen} />
+        <Stack.Screen name="Help" getComponent={() => HelpScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

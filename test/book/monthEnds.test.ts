@@ -117,7 +117,10 @@ test.each(['Asia/Tokyo', 'America/Los_Angeles', 'Europe/Berlin'])(
     const entry = fc.record({
       // Near the turn of a month, from January 2024 to some months after today.
       at: fc
-        .tuple(fc.nat(30), fc.oneof(fc.constantFrom(-1, 0), fc.integer({ min: -30 * hour, max: 30 * hour })))
+        .tuple(
+          fc.nat(30),
+          fc.oneof(fc.constantFrom(-1, 0), fc.integer({ min: -30 * hour, max: 30 * hour })),
+        )
         .map(([month, offset]) => new Date(2024, month, 1).getTime() + offset),
       amount: fc.bigInt(-MAX_CENTS, MAX_CENTS),
     });
@@ -132,7 +135,10 @@ test.each(['Asia/Tokyo', 'America/Los_Angeles', 'Europe/Berlin'])(
         }));
         const expected = Array.from({ length: 29 }, (_, month) => {
           const end = month === 28 ? Infinity : new Date(2024, month, 1).getTime() - 1;
-          return items.reduce((sum, all) => sum + (all.findLast(({ at }) => at <= end)?.amount ?? 0n), 0n);
+          return items.reduce(
+            (sum, all) => sum + (all.findLast(({ at }) => at <= end)?.amount ?? 0n),
+            0n,
+          );
         });
         const months = monthTotals(timelines, 29, local('2026-04-15'));
         expect(months.map(({ sum }) => sum.amount)).toEqual(expected);

@@ -26,12 +26,10 @@ test('a duplicate tab has new items with one entry each, and a name that fits', 
   const user = await withBank();
   const id = user.tabId('Bank');
   await user.run(editTab, id, { name: 'Twenty letters long.' });
-  const { tabs } = await user.run(duplicateTab, id, ' copy');
+  const { items } = await user.run(duplicateTab, id, ' copy');
   expect(user.names('Twenty letters  copy')).toEqual(['A', 'B']);
-  expect(await user.history.listEntries({ itemId: items![0].id })).toMatchObject([
-    { kind: 'add' },
-    { kind: 'add' },
-  ]);
+  for (const item of items!)
+    expect(await user.history.listEntries({ itemId: item.id })).toMatchObject([{ kind: 'add' }]);
   expect(user.total()).toBe('8');
 });
 

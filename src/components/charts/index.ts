@@ -1,2 +1,2 @@
 export { Drawing } from './Drawing';
-export { barPath, type Outline } from './shapes';
+export { barPath, wedgePath, type Outline } from './shapes';

@@ -36,7 +36,11 @@ export function MonthGrid({ month, stateOf, onPress }: Props): ReactElement {
       </Label>
     );
     if (state === 'quiet') {
-      return (<View key={column} aria-hidden style={styles.cell}>{number}</View>);
+      return (
+        <View key={column} aria-hidden style={styles.cell}>
+          {number}
+        </View>
+      );
     }
     return (
       <Touchable

@@ -1,5 +1,5 @@
-export { TabColorSheet } from './components/TabColorSheet';
 export { TabPicker } from './components/TabPicker';
 export { TabSheet } from './components/TabSheet';
 export { TabStrip } from './components/TabStrip';
 export { useTabChoice, type TabChoice } from './hooks/useTabChoice';
+export { TabColorsScreen } from './screens/TabColorsScreen';

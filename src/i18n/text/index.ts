@@ -1,12 +1,16 @@
 export { amount } from './amount';
+export { combine } from './combine';
 export { common } from './common';
 export { editor } from './editor';
+export { help } from './help';
 export { history } from './history';
 export { item } from './item';
 export { log } from './log';
 export { main } from './main';
+export { pie } from './pie';
 export { settings } from './settings';
 export { shell } from './shell';
 export { tabs } from './tabs';
 export { total } from './total';
+export { trash } from './trash';
 export { yearly } from './yearly';

@@ -4,6 +4,8 @@ export const tabs = translated(
   {
     add: 'Add tab',
     picker: 'Tab',
+    none: 'No tabs yet',
+    noneHint: 'Add a tab with the plus button on Balances, then give it a colour here.',
     newTitle: 'New tab',
     name: 'Tab name',
     rename: 'Rename',
@@ -32,6 +34,8 @@ export const tabs = translated(
   {
     add: 'タブを追加',
     picker: 'タブ',
+    none: 'タブがありません',
+    noneHint: '残高画面の＋でタブを追加すると、ここで色を選べます。',
     newTitle: '新しいタブ',
     name: 'タブ名',
     rename: '名前を変更',

@@ -18,12 +18,7 @@ export function EnteringCard(): ReactElement {
   const calcSize = useSettingField('calcSize');
   return (
     <TitledCard title={t('settings.entering')}>
-      <SettingSwitch
-        setting="signLock"
-        icon={Diff}
-        title={t('settings.signLock')}
-        hint={t('settings.signLockHint')}
-      />
+      <SettingSwitch setting="signLock" icon={Diff} hint={t('settings.signLockHint')} />
       <ChoiceRow
         icon={Calculator}
         title={t('settings.keypadSize')}

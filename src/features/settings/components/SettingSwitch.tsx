@@ -1,17 +1,25 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '@/src/components/core';
-import type { Settings } from '@/src/domain/book/settings';
 import { useSettingField } from '@/src/hooks/useSettingField';
+import type { settings } from '@/src/i18n/text';
 
 interface Props {
-  setting: { [Key in keyof Settings]: Settings[Key] extends boolean ? Key : never }[keyof Settings];
+  setting: keyof typeof settings.en.switches;
   icon: LucideIcon;
-  title: string;
   hint?: string;
 }
 
 export function SettingSwitch({ setting, ...row }: Props): ReactElement {
+  const { t } = useTranslation();
   const { value, onChange } = useSettingField(setting);
-  return <SwitchRow checked={value} onPress={() => onChange(!value)} {...row} />;
+  return (
+    <SwitchRow
+      title={t(`settings.switches.${setting}`)}
+      checked={value}
+      onPress={() => onChange(!value)}
+      {...row}
+    />
+  );
 }

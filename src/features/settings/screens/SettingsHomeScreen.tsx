@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarPage, PageBody } from '@/src/components/layout';
+import { DisplayCard } from '../components/DisplayCard';
 import { EnteringCard } from '../components/EnteringCard';
+import { FavoritesCard } from '../components/FavoritesCard';
+import { ListCard } from '../components/ListCard';
 
 export function SettingsHomeScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <BarPage title={t('settings.title')}>
       <PageBody>
+        <ListCard />
+        <DisplayCard />
         <EnteringCard />
+        <FavoritesCard />
       </PageBody>
     </BarPage>
   );

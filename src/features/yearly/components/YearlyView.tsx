@@ -51,7 +51,9 @@ export function YearlyView(yearly: Yearly & { chosen: MonthTotal }): ReactElemen
             <AmountLines
               title={formats.date(row.month, 'month')}
               value={row.sum}
-              notes={row.onYear === null ? [] : [`${t('yearly.onYear')} ${formats.change(row.onYear)}`]}
+              notes={
+                row.onYear === null ? [] : [`${t('yearly.onYear')} ${formats.change(row.onYear)}`]
+              }
               change={row.onMonth}
             />
           </Touchable>

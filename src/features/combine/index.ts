@@ -1,0 +1,1 @@
+export { CombineScreen } from './screens/CombineScreen';

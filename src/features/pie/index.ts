@@ -1,0 +1,1 @@
+export { PieScreen } from './screens/PieScreen';
