@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: './assets/icon.png',
+  icon: './assets/icons/pine.png',
   ios: { bundleIdentifier: 'app.aridaka', supportsTablet: true },
   android: { package: 'app.aridaka', allowBackup: false },
   experiments: { reactCompiler: true },
@@ -16,7 +16,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     [
       'expo-splash-screen',
-      { image: './assets/icon.png', imageWidth: 200, backgroundColor: '#1D6049' },
+      { image: './assets/icons/pine.png', imageWidth: 200, backgroundColor: '#1D6049' },
     ],
   ],
 };

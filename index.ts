@@ -2,26 +2,35 @@
 import 'intl-pluralrules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { getUptimeAsync } from 'expo-device';
 import { randomUUID } from 'react-native-quick-crypto';
 import { createSqlRepository } from '@/src/data/repositories/sqlRepository';
+import { deviceBiometrics } from '@/src/device/biometrics';
 import { deviceClipboard } from '@/src/device/clipboard';
 import { deviceDatabaseFile } from '@/src/device/databaseFile';
 import { deviceHaptics } from '@/src/device/haptics';
+import { deviceHasher } from '@/src/device/hasher';
 import { deviceLifecycle } from '@/src/device/lifecycle';
 import { readDeviceLocale } from '@/src/device/locale';
 import { createDeviceSurface } from '@/src/device/surface';
+import { createSwitcherCover } from '@/src/device/switcherCover';
+import { deviceVault } from '@/src/device/vault';
 import { createApp } from '@/src/shell';
 
 registerRootComponent(
   createApp({
     repository: createSqlRepository(deviceDatabaseFile),
     preferenceStore: AsyncStorage,
-    clock: Date,
+    clock: { now: Date.now, uptime: getUptimeAsync },
     newId: () => randomUUID(),
     locale: readDeviceLocale(),
     lifecycle: deviceLifecycle,
     haptics: deviceHaptics,
     clipboard: deviceClipboard,
     surface: createDeviceSurface(),
+    vault: deviceVault,
+    hasher: deviceHasher,
+    biometrics: deviceBiometrics,
+    coverSwitcher: createSwitcherCover(),
   }),
 );

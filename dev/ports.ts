@@ -3,6 +3,7 @@ import { deviceClipboard } from '@/src/device/clipboard';
 import { deviceLifecycle } from '@/src/device/lifecycle';
 import type { Ports } from '@/src/ports';
 import { readBrowserLocale } from './stand-ins/locale';
+import { browserHasher, browserVault, scriptedBiometrics } from './stand-ins/lock';
 import { createStorage } from './stand-ins/storage';
 import { createBrowserSurface } from './stand-ins/surface';
 import { switches } from './switches';
@@ -12,12 +13,19 @@ export function createBrowserPorts(): Ports {
   return {
     repository: createStorage(switches.getState()),
     preferenceStore: AsyncStorage,
-    clock: { now: () => Date.now() },
+    clock: {
+      now: () => Date.now(),
+      uptime: async () => performance.timeOrigin + performance.now(),
+    },
     newId: () => crypto.randomUUID(),
     locale: readBrowserLocale(),
     lifecycle: deviceLifecycle,
     haptics: { play: () => undefined },
     clipboard: deviceClipboard,
     surface: createBrowserSurface(),
+    vault: browserVault,
+    hasher: browserHasher,
+    biometrics: scriptedBiometrics,
+    coverSwitcher: async () => undefined,
   };
 }

@@ -1,11 +1,12 @@
 import { expect, test as base } from '@playwright/test';
 import { AppPage } from './pages/AppPage';
+import { LockPage } from './pages/LockPage';
 
 /** Software WebGL remarks on its own speed. */
 const FROM_THE_DRIVER = /GL Driver Message/;
 
 /** Every test also fails on an error in the console, or on a request to another host. */
-export const test = base.extend<{ app: AppPage }>({
+export const test = base.extend<{ app: AppPage; lock: LockPage }>({
   app: async ({ page }, provide) => {
     const complaints: string[] = [];
     page.on('pageerror', (error) => complaints.push(String(error)));
@@ -19,6 +20,7 @@ export const test = base.extend<{ app: AppPage }>({
     await provide(new AppPage(page));
     expect(complaints).toEqual([]);
   },
+  lock: ({ app }, provide) => provide(new LockPage(app)),
 });
 
 export { expect };

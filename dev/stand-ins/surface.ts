@@ -51,5 +51,6 @@ export function createBrowserSurface(): Surface {
     rowCanvasProps: { __destroyWebGLContextAfterRender: true },
     claimTouch: createTouchClaim(),
     onBack: createBackKey(),
+    leaveApp: () => undefined,
   };
 }

@@ -21,6 +21,8 @@ export type StackRoutes = {
   Help: undefined;
   Presets: undefined;
   TabColors: undefined;
+  /** With a period, it asks for proof and sets that. Without, it sets the code. */
+  Passcode: { keepLoginMinutes?: number };
 };
 
 export interface RouteProps<Name extends keyof StackRoutes> {

@@ -14,6 +14,7 @@ export function createDeviceSurface(): Surface {
     rowCanvasProps: {},
     // An active gesture handler already cancels scrolling and taps.
     claimTouch: () => () => undefined,
+    leaveApp: () => BackHandler.exitApp(),
     onBack(handler) {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         handler();

@@ -1,4 +1,5 @@
-export type RefusalReason = 'tabLimit' | 'onlyEntry' | 'gone' | 'presetLimit' | 'widgetLimit';
+export type RefusalReason =
+  'tabLimit' | 'onlyEntry' | 'gone' | 'presetLimit' | 'widgetLimit' | 'unproved';
 
 /** An action that a rule forbids. The user is shown the reason. */
 export class Refusal extends Error {

@@ -1,3 +1,4 @@
+import type { Biometrics, Hasher, SwitcherCover, Vault } from './lock';
 import type { Repository } from './repository';
 import type { Surface } from './surface';
 import type { Clipboard, Clock, DeviceLocale, Haptics, KeyValueStore, Lifecycle } from './system';
@@ -13,4 +14,8 @@ export interface Ports {
   haptics: Haptics;
   clipboard: Clipboard;
   surface: Surface;
+  vault: Vault;
+  hasher: Hasher;
+  biometrics: Biometrics;
+  coverSwitcher: SwitcherCover;
 }

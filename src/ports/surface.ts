@@ -13,4 +13,6 @@ export interface Surface {
   claimTouch(): Unsubscribe;
   /** Takes over the Back button. The handler added last is the one called. */
   onBack(handler: () => void): Unsubscribe;
+  /** Does what Back does on an app's first screen. */
+  leaveApp(): void;
 }

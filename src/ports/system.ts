@@ -4,6 +4,8 @@ export type Unsubscribe = () => void;
 
 export interface Clock {
   now(): Instant;
+  /** Milliseconds that the device has been awake since it started. */
+  uptime(): Promise<number>;
 }
 
 export interface KeyValueStore {

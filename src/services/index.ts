@@ -4,6 +4,7 @@ import type { Ports } from '@/src/ports';
 import { createBookService, type BookService } from './book';
 import { createFormats, type Formats } from './formats';
 import { createHistoryService, type HistoryService } from './history';
+import { createLockService, type LockService } from './lock';
 import { createNoticesService, type NoticesService } from './notices';
 import { createPreferencesService, type PreferencesService } from './preferences';
 
@@ -15,23 +16,29 @@ export interface Services {
   history: HistoryService;
   preferences: PreferencesService;
   notices: NoticesService;
+  lock: LockService;
 }
 
 export function createServices(ports: Ports): Services {
   const i18n = createI18n(ports.locale.languageTags);
   const book = createBookService(ports);
+  const preferences = createPreferencesService(ports.preferenceStore);
+  const notices = createNoticesService();
+  const lock = createLockService(ports, preferences, notices, i18n);
   return {
     ports,
     i18n,
     formats: createFormats(ports.locale, i18n),
     book,
     history: createHistoryService(ports.repository, book),
-    preferences: createPreferencesService(ports.preferenceStore),
-    notices: createNoticesService(),
+    preferences,
+    notices,
+    lock,
   };
 }
 
 /** Reads all that the first screen needs. It never rejects. */
-export async function startServices({ book, preferences }: Services): Promise<void> {
-  await Promise.all([book.open(), preferences.load()]);
+export async function startServices({ book, preferences, lock }: Services): Promise<void> {
+  const [{ created }, { absent }] = await Promise.all([book.open(), preferences.load()]);
+  await lock.start(created && absent);
 }

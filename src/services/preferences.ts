@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { NO_MEMORY, type LockMemory } from '@/src/domain/lock/machine';
 import type { Instant } from '@/src/domain/time';
 import type { KeyValueStore } from '@/src/ports/system';
 
@@ -7,13 +8,15 @@ export interface Preferences {
   openTabId: string | null;
   amountsHidden: boolean;
   lastBackupAt: Instant | null;
+  lock: LockMemory;
 }
 
 export interface PreferencesService {
   state: StoreApi<Preferences>;
   /** `absent` says that there certainly are none, as on a first launch. */
   load(): Promise<{ absent: boolean }>;
-  set(change: Partial<Preferences>): void;
+  /** Takes effect at once, and never rejects. */
+  set(change: Partial<Preferences>): Promise<void>;
 }
 
 const KEY = 'preferences';
@@ -23,6 +26,7 @@ export function createPreferencesService(store: KeyValueStore): PreferencesServi
     openTabId: null,
     amountsHidden: false,
     lastBackupAt: null,
+    lock: NO_MEMORY,
   }));
 
   return {
@@ -39,7 +43,7 @@ export function createPreferencesService(store: KeyValueStore): PreferencesServi
     set(change) {
       state.setState(change);
       // A preference that cannot be stored still holds until the app closes.
-      store.setItem(KEY, JSON.stringify(state.getState())).catch(() => undefined);
+      return store.setItem(KEY, JSON.stringify(state.getState())).catch(() => undefined);
     },
   };
 }

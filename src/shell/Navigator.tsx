@@ -8,6 +8,7 @@ import { CombineScreen } from '@/src/features/combine';
 import { ItemEditScreen } from '@/src/features/editor';
 import { HelpScreen } from '@/src/features/help';
 import { EntryEditScreen, ItemHistoryScreen } from '@/src/features/history';
+import { PasscodeScreen } from '@/src/features/lock';
 import { UpdateLogScreen } from '@/src/features/log';
 import { BalancesScreen } from '@/src/features/main';
 import { PieScreen } from '@/src/features/pie';
@@ -67,6 +68,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Combine" getComponent={() => CombineScreen} />
         <Stack.Screen name="Trash" getComponent={() => TrashScreen} />
         <Stack.Screen name="Help" getComponent={() => HelpScreen} />
+        <Stack.Screen name="Passcode" getComponent={() => PasscodeScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

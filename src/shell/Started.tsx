@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { FaultBoundary } from '@/src/components/common';
 import { OverlayHost } from '@/src/components/layout';
+import { LockGate } from '@/src/features/lock';
 import { useServices } from '@/src/hooks/useServices';
 import { Navigator } from './Navigator';
 import { UnopenedData } from './UnopenedData';
@@ -11,9 +12,11 @@ export function Started(): ReactElement {
   const status = useStore(useServices().book.state, (state) => state.status);
   return (
     <FaultBoundary>
-      <OverlayHost>
-        {status === 'ready' ? <Navigator /> : <UnopenedData newer={status === 'newer'} />}
-      </OverlayHost>
+      <LockGate>
+        <OverlayHost>
+          {status === 'ready' ? <Navigator /> : <UnopenedData newer={status === 'newer'} />}
+        </OverlayHost>
+      </LockGate>
     </FaultBoundary>
   );
 }

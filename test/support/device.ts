@@ -2,22 +2,41 @@ import { createSqlRepository } from '@/src/data/repositories/sqlRepository';
 import type { Ports } from '@/src/ports';
 import type { AppPhase } from '@/src/ports/system';
 import { createServices, startServices } from '@/src/services';
+import { createLockParts } from './lockParts';
 import { createSqlJsFile } from './sqlJsFile';
 import { local } from './time';
 import { userOf } from './user';
+
+/** Resolves once all the work that needs no timer has been done. */
+export const settled = () => new Promise<void>((resolve) => setImmediate(resolve));
 
 /** A phone whose storage outlives the app. `launch` starts the app on it, again and again. */
 export function createDevice(overrides: Partial<Ports> = {}, file = createSqlJsFile()) {
   const listeners = new Set<(phase: AppPhase) => void>();
   const preferences = new Map<string, string>();
+  const lock = createLockParts();
   let ids = 0;
 
   const device = {
     file,
     preferences,
     now: local('2026-04-15 10:00'),
-    clipboard: '',
-    enter: (phase: AppPhase) => listeners.forEach((listener) => listener(phase)),
+    uptime: 36_000_000,
+    lock: lock.knobs,
+
+    wait(ms: number) {
+      device.now += ms;
+      device.uptime += ms;
+    },
+    enter(phase: AppPhase) {
+      listeners.forEach((listener) => listener(phase));
+      return settled();
+    },
+    async stepAway(ms: number) {
+      await device.enter('background');
+      device.wait(ms);
+      await device.enter('active');
+    },
 
     async launch() {
       listeners.clear();
@@ -27,7 +46,7 @@ export function createDevice(overrides: Partial<Ports> = {}, file = createSqlJsF
           getItem: async (key) => preferences.get(key) ?? null,
           setItem: async (key, value) => void preferences.set(key, value),
         },
-        clock: { now: () => device.now },
+        clock: { now: () => device.now, uptime: async () => device.uptime },
         newId: () => `id-${++ids}`,
         locale: {
           languageTags: ['en-US'],
@@ -41,8 +60,7 @@ export function createDevice(overrides: Partial<Ports> = {}, file = createSqlJsF
             return () => listeners.delete(listener);
           },
         },
-        haptics: { play: () => {} },
-        clipboard: { copy: async (text) => void (device.clipboard = text) },
+        ...lock.ports,
         ...overrides,
       } as Ports);
       await startServices(services);

@@ -22,6 +22,7 @@ export function userOf(services: Services) {
     read,
     item,
     tabId,
+    question: () => services.notices.state.getState().question?.title,
     run: services.book.run,
     addTab: (name: string) => services.book.run(addTab, name),
     add(

@@ -8,7 +8,7 @@ interface Props extends Pick<TouchableProps, 'disabled' | 'testID' | 'style'> {
   label: string;
   onPress: () => void;
   /** `quiet` is for a card, and `plain` for the screen's background. */
-  look?: 'primary' | 'quiet' | 'plain' | 'danger';
+  look?: 'primary' | 'quiet' | 'plain' | 'danger' | 'link';
 }
 
 export function Button({ label, onPress, look = 'primary', style, ...rest }: Props): ReactElement {
@@ -39,4 +39,6 @@ const useStyles = makeStyles((colors) => ({
   plainLabel: { color: colors.text },
   danger: { backgroundColor: colors.dangerSoft },
   dangerLabel: { color: colors.danger },
+  link: {},
+  linkLabel: { color: colors.accent },
 }));

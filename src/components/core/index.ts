@@ -8,6 +8,7 @@ export { Field, type FieldHandle } from './Field';
 export { Figure, toneOfAmount, toneOfChange } from './Figure';
 export { Glyph } from './Glyph';
 export { Label, typefaceOf } from './Label';
+export { Logo } from './Logo';
 export { MenuRow } from './MenuRow';
 export { RoundButton } from './RoundButton';
 export { LinkRow, SwitchRow, TickRow } from './rows';

@@ -9,6 +9,7 @@ export const common = translated(
     close: 'Close',
     delete: 'Delete',
     done: 'Done',
+    ok: 'OK',
     retry: 'Try again',
     save: 'Save',
     undo: 'Undo',
@@ -27,6 +28,7 @@ export const common = translated(
       presetLimit: 'Up to 10 symbols',
       widgetLimit: 'Up to 3 items',
       onlyEntry: 'An item’s only entry cannot be deleted',
+      unproved: 'Confirm that it is you first',
       gone: 'That is no longer there',
     },
     discard: {
@@ -72,6 +74,7 @@ export const common = translated(
     close: '閉じる',
     delete: '削除',
     done: '完了',
+    ok: 'OK',
     retry: '再試行',
     save: '保存',
     undo: '元に戻す',
@@ -90,6 +93,7 @@ export const common = translated(
       presetLimit: '記号は10個までです',
       widgetLimit: '項目は3件までです',
       onlyEntry: '最後の1件の履歴は削除できません',
+      unproved: '先に本人確認が必要です',
       gone: '対象が見つかりません',
     },
     discard: {

@@ -5,6 +5,7 @@ export { editor } from './editor';
 export { help } from './help';
 export { history } from './history';
 export { item } from './item';
+export { lock } from './lock';
 export { log } from './log';
 export { main } from './main';
 export { pie } from './pie';

@@ -42,7 +42,7 @@ export function useBalances(): Balances {
   const tabId = useOpenTabId();
   const latestTabId = useLatest(tabId);
   const [sheet, openSheet] = useState<OpenSheet>(null);
-  const openTab = (openTabId: string): void => preferences.set({ openTabId });
+  const openTab = (openTabId: string): void => void preferences.set({ openTabId });
 
   const rowEvents: RowEvents = {
     edit: ({ id }) => navigation.navigate('ItemEdit', { tabId: latestTabId(), itemId: id }),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarPage, PageBody } from '@/src/components/layout';
+import { LockCard } from '@/src/features/lock';
 import { DisplayCard } from '../components/DisplayCard';
 import { EnteringCard } from '../components/EnteringCard';
 import { FavoritesCard } from '../components/FavoritesCard';
@@ -11,6 +12,7 @@ export function SettingsHomeScreen(): ReactElement {
   return (
     <BarPage title={t('settings.title')}>
       <PageBody>
+        <LockCard />
         <ListCard />
         <DisplayCard />
         <EnteringCard />
