@@ -11,6 +11,7 @@ const config: ExpoConfig = {
   icon: './assets/icons/pine.png',
   ios: { bundleIdentifier: 'app.aridaka', supportsTablet: true },
   android: { package: 'app.aridaka', allowBackup: false },
+  extra: { adFreeProductId: 'app.aridaka.adfree' },
   experiments: { reactCompiler: true },
   plugins: [
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],

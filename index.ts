@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { getUptimeAsync } from 'expo-device';
 import { randomUUID } from 'react-native-quick-crypto';
 import { createSqlRepository } from '@/src/data/repositories/sqlRepository';
+import { createDeviceBilling } from '@/src/device/billing';
 import { deviceBiometrics } from '@/src/device/biometrics';
 import { deviceClipboard } from '@/src/device/clipboard';
 import { deviceDatabaseFile } from '@/src/device/databaseFile';
@@ -12,9 +13,11 @@ import { deviceHaptics } from '@/src/device/haptics';
 import { deviceHasher } from '@/src/device/hasher';
 import { deviceLifecycle } from '@/src/device/lifecycle';
 import { readDeviceLocale } from '@/src/device/locale';
+import { watchDeviceOnline } from '@/src/device/network';
 import { createDeviceSurface } from '@/src/device/surface';
 import { createSwitcherCover } from '@/src/device/switcherCover';
 import { deviceVault } from '@/src/device/vault';
+import { AdFreeBanner } from '@/src/features/purchase';
 import { createApp } from '@/src/shell';
 
 registerRootComponent(
@@ -32,5 +35,8 @@ registerRootComponent(
     hasher: deviceHasher,
     biometrics: deviceBiometrics,
     coverSwitcher: createSwitcherCover(),
+    billing: createDeviceBilling(),
+    AdBanner: AdFreeBanner,
+    watchOnline: watchDeviceOnline,
   }),
 );

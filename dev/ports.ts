@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deviceClipboard } from '@/src/device/clipboard';
 import { deviceLifecycle } from '@/src/device/lifecycle';
+import { watchDeviceOnline } from '@/src/device/network';
 import type { Ports } from '@/src/ports';
+import { createBrowserBilling } from './stand-ins/billing';
 import { readBrowserLocale } from './stand-ins/locale';
 import { browserHasher, browserVault, scriptedBiometrics } from './stand-ins/lock';
 import { createStorage } from './stand-ins/storage';
 import { createBrowserSurface } from './stand-ins/surface';
+import { SwitchedBanner } from './stand-ins/SwitchedBanner';
 import { switches } from './switches';
 
 /** The phone's own adapters where a browser can run them, and stand-ins for the rest. */
@@ -27,5 +30,8 @@ export function createBrowserPorts(): Ports {
     hasher: browserHasher,
     biometrics: scriptedBiometrics,
     coverSwitcher: async () => undefined,
+    billing: createBrowserBilling(),
+    AdBanner: SwitchedBanner,
+    watchOnline: watchDeviceOnline,
   };
 }

@@ -8,21 +8,17 @@ test.beforeEach(async ({ app, lock }) => {
 });
 
 test('acceptance 7: lock', async ({ app, lock, page }) => {
-  await page.addInitScript(() => {
-    new MutationObserver(() => {
-      if (/Savings|120,000/.test(document.body?.innerHTML)) Object.assign(window, { leaked: true });
-    }).observe(document, { subtree: true, childList: true, attributes: true, characterData: true });
-  });
+  const hasLeaked = await app.watchFor(/Savings|120,000/);
   await lock.relaunch();
   await page.keyboard.type('4321');
   await expect(page.getByRole('alert')).toHaveText('Wrong passcode');
   await page.keyboard.press('Escape');
   await app.keys('19');
   await page.keyboard.press('Backspace');
-  expect(await page.evaluate('window.leaked')).toBeUndefined();
+  expect(await hasLeaked()).toBe(false);
   await page.keyboard.type('234');
   await expect(app.total).toHaveText('$ 120,000');
-  expect(await page.evaluate('window.leaked')).toBe(true);
+  expect(await hasLeaked()).toBe(true);
 });
 
 test('Login covers an open sheet and a half-typed edit, which are still there after it', async ({

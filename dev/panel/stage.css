@@ -62,3 +62,10 @@
 ::selection {
   background: #7dd3a866;
 }
+.placeholder {
+  height: 50px;
+  border: 0;
+  color: light-dark(#5c5c66, #aba7b5);
+  background: light-dark(#dcdce4, #2c2c38);
+  font: 13px InstrumentSans_400Regular;
+}

@@ -62,6 +62,22 @@ export class AppPage {
     );
   }
 
+  /** From the next launch on, notes whether the page ever holds a match, even hidden or briefly. */
+  async watchFor(pattern: RegExp) {
+    await this.page.addInitScript((source) => {
+      new MutationObserver(() => {
+        if (new RegExp(source).test(document.body?.innerHTML))
+          Object.assign(window, { seen: true });
+      }).observe(document, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+        characterData: true,
+      });
+    }, pattern.source);
+    return () => this.page.evaluate(() => 'seen' in window);
+  }
+
   async save() {
     await this.byId('save').click();
     await expect(this.byId('save')).toHaveCount(0);

@@ -21,6 +21,7 @@ export type StackRoutes = {
   Help: undefined;
   Presets: undefined;
   TabColors: undefined;
+  RemoveAds: undefined;
   /** With a period, it asks for proof and sets that. Without, it sets the code. */
   Passcode: { keepLoginMinutes?: number };
 };

@@ -1,7 +1,16 @@
+import type { AdBanner, Billing } from './billing';
 import type { Biometrics, Hasher, SwitcherCover, Vault } from './lock';
 import type { Repository } from './repository';
 import type { Surface } from './surface';
-import type { Clipboard, Clock, DeviceLocale, Haptics, KeyValueStore, Lifecycle } from './system';
+import type {
+  Clipboard,
+  Clock,
+  DeviceLocale,
+  Haptics,
+  KeyValueStore,
+  Lifecycle,
+  OnlineWatch,
+} from './system';
 
 /** All that an entry point hands to the app. */
 export interface Ports {
@@ -18,4 +27,7 @@ export interface Ports {
   hasher: Hasher;
   biometrics: Biometrics;
   coverSwitcher: SwitcherCover;
+  billing: Billing;
+  AdBanner: AdBanner;
+  watchOnline: OnlineWatch;
 }

@@ -39,3 +39,6 @@ export interface Haptics {
 export interface Clipboard {
   copy(text: string): Promise<void>;
 }
+
+/** Tells whether the device has a connection, at once and on each change. It asks no host. */
+export type OnlineWatch = (listener: (online: boolean) => void) => Unsubscribe;

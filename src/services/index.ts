@@ -7,6 +7,7 @@ import { createHistoryService, type HistoryService } from './history';
 import { createLockService, type LockService } from './lock';
 import { createNoticesService, type NoticesService } from './notices';
 import { createPreferencesService, type PreferencesService } from './preferences';
+import { createPurchaseService, type PurchaseService } from './purchase';
 
 export interface Services {
   ports: Ports;
@@ -17,6 +18,7 @@ export interface Services {
   preferences: PreferencesService;
   notices: NoticesService;
   lock: LockService;
+  purchase: PurchaseService;
 }
 
 export function createServices(ports: Ports): Services {
@@ -34,11 +36,18 @@ export function createServices(ports: Ports): Services {
     preferences,
     notices,
     lock,
+    purchase: createPurchaseService(ports, book, lock),
   };
 }
 
 /** Reads all that the first screen needs. It never rejects. */
-export async function startServices({ book, preferences, lock }: Services): Promise<void> {
+export async function startServices({
+  book,
+  preferences,
+  lock,
+  purchase,
+}: Services): Promise<void> {
   const [{ created }, { absent }] = await Promise.all([book.open(), preferences.load()]);
   await lock.start(created && absent);
+  purchase.start();
 }

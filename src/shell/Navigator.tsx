@@ -12,6 +12,7 @@ import { PasscodeScreen } from '@/src/features/lock';
 import { UpdateLogScreen } from '@/src/features/log';
 import { BalancesScreen } from '@/src/features/main';
 import { PieScreen } from '@/src/features/pie';
+import { RemoveAdsScreen } from '@/src/features/purchase';
 import { PresetsScreen, SettingsHomeScreen } from '@/src/features/settings';
 import { TabColorsScreen } from '@/src/features/tabs';
 import { TrashScreen } from '@/src/features/trash';
@@ -69,6 +70,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Trash" getComponent={() => TrashScreen} />
         <Stack.Screen name="Help" getComponent={() => HelpScreen} />
         <Stack.Screen name="Passcode" getComponent={() => PasscodeScreen} />
+        <Stack.Screen name="RemoveAds" getComponent={() => RemoveAdsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

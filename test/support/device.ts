@@ -1,3 +1,4 @@
+import { createFakeStore, type StoreAccount } from '@/dev/stand-ins/fakeStore';
 import { createSqlRepository } from '@/src/data/repositories/sqlRepository';
 import type { Ports } from '@/src/ports';
 import type { AppPhase } from '@/src/ports/system';
@@ -15,6 +16,7 @@ export function createDevice(overrides: Partial<Ports> = {}, file = createSqlJsF
   const listeners = new Set<(phase: AppPhase) => void>();
   const preferences = new Map<string, string>();
   const lock = createLockParts();
+  const store: StoreAccount = { holding: 'none', command: 'success' };
   let ids = 0;
 
   const device = {
@@ -23,6 +25,8 @@ export function createDevice(overrides: Partial<Ports> = {}, file = createSqlJsF
     now: local('2026-04-15 10:00'),
     uptime: 36_000_000,
     lock: lock.knobs,
+    store,
+    billing: createFakeStore(store, () => {}),
 
     wait(ms: number) {
       device.now += ms;
@@ -60,10 +64,12 @@ export function createDevice(overrides: Partial<Ports> = {}, file = createSqlJsF
             return () => listeners.delete(listener);
           },
         },
+        billing: device.billing,
         ...lock.ports,
         ...overrides,
       } as Ports);
       await startServices(services);
+      await settled();
       return userOf(services);
     },
   };

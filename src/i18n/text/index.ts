@@ -9,6 +9,7 @@ export { lock } from './lock';
 export { log } from './log';
 export { main } from './main';
 export { pie } from './pie';
+export { purchase } from './purchase';
 export { settings } from './settings';
 export { shell } from './shell';
 export { tabs } from './tabs';

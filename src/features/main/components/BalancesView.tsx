@@ -7,6 +7,7 @@ import { RoundButton } from '@/src/components/core';
 import { BarPage } from '@/src/components/layout';
 import { TAB_SWATCHES, TAB_TINT_ALPHA } from '@/src/constants/colors';
 import { colorIndexOf } from '@/src/domain/book/lookup';
+import { AdSlot } from '@/src/features/purchase';
 import { TabStrip } from '@/src/features/tabs';
 import { TotalCard } from '@/src/features/total';
 import type { Balances } from '../hooks/useBalances';
@@ -48,6 +49,7 @@ export function BalancesView(balances: Balances): ReactElement {
         on={rowEvents}
         onAdd={addItem}
       />
+      <AdSlot />
       <BalancesSheets book={book} tabId={tabId ?? ''} sheet={sheet} openSheet={openSheet} />
     </BarPage>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BarPage, PageBody } from '@/src/components/layout';
+import { BarPage, PageBody, TitledCard } from '@/src/components/layout';
 import { LockCard } from '@/src/features/lock';
+import { RemoveAdsRow } from '@/src/features/purchase';
 import { DisplayCard } from '../components/DisplayCard';
 import { EnteringCard } from '../components/EnteringCard';
 import { FavoritesCard } from '../components/FavoritesCard';
@@ -12,6 +13,9 @@ export function SettingsHomeScreen(): ReactElement {
   return (
     <BarPage title={t('settings.title')}>
       <PageBody>
+        <TitledCard>
+          <RemoveAdsRow />
+        </TitledCard>
         <LockCard />
         <ListCard />
         <DisplayCard />
