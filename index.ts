@@ -9,6 +9,7 @@ import { createDeviceBilling } from '@/src/device/billing';
 import { deviceBiometrics } from '@/src/device/biometrics';
 import { deviceClipboard } from '@/src/device/clipboard';
 import { deviceDatabaseFile } from '@/src/device/databaseFile';
+import { deviceFiles } from '@/src/device/files';
 import { deviceHaptics } from '@/src/device/haptics';
 import { deviceHasher } from '@/src/device/hasher';
 import { deviceLifecycle } from '@/src/device/lifecycle';
@@ -38,5 +39,6 @@ registerRootComponent(
     billing: createDeviceBilling(),
     AdBanner: AdFreeBanner,
     watchOnline: watchDeviceOnline,
+    files: deviceFiles,
   }),
 );

@@ -4,6 +4,7 @@ import { deviceLifecycle } from '@/src/device/lifecycle';
 import { watchDeviceOnline } from '@/src/device/network';
 import type { Ports } from '@/src/ports';
 import { createBrowserBilling } from './stand-ins/billing';
+import { browserFiles } from './stand-ins/files';
 import { readBrowserLocale } from './stand-ins/locale';
 import { browserHasher, browserVault, scriptedBiometrics } from './stand-ins/lock';
 import { createStorage } from './stand-ins/storage';
@@ -33,5 +34,6 @@ export function createBrowserPorts(): Ports {
     billing: createBrowserBilling(),
     AdBanner: SwitchedBanner,
     watchOnline: watchDeviceOnline,
+    files: browserFiles,
   };
 }

@@ -74,6 +74,7 @@ export function createMemoryRepository(): Repository {
         times: data.lines.get(id)?.map((entry) => entry.recordedAt) ?? [],
         amounts: data.lines.get(id)?.map((entry) => Number(entry.amount)) ?? [],
       })),
+    countEntries: async () => data.history.length,
     readArchive: async () => ({
       tabs: orderedTabs(),
       items: data.items,

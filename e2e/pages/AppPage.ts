@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import { swipe } from './gestures';
 
 /** The app, as its user finds and works its controls. */
@@ -130,6 +130,27 @@ export class AppPage {
     await this.byId('open-settings').click();
     await work();
     await this.tab('Balances').click();
+  }
+
+  /** Taps a control, and returns the path of the file that it hands out. */
+  async download(control: Locator) {
+    const [file] = await Promise.all([this.page.waitForEvent('download'), control.click()]);
+    const path = test.info().outputPath(file.suggestedFilename());
+    await file.saveAs(path);
+    return path;
+  }
+
+  async makeBackup() {
+    await this.byId('open-settings').click();
+    return this.download(this.byId('make-backup'));
+  }
+
+  async pickBackup(file: Parameters<Locator['setInputFiles']>[0]) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.byId('restore-backup').click(),
+    ]);
+    await chooser.setFiles(file);
   }
 
   /** Sets the clock, which then runs on. The browser is in Tokyo. */

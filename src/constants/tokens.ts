@@ -35,3 +35,6 @@ export const MAX_SYSTEM_SCALE = 1.6;
 
 export const LONG_PRESS_MS = 350;
 export const DOUBLE_TAP_MS = 280;
+
+/** The PDF's A4 sheet, in points. */
+export const PAPER = { width: 595, height: 842, margin: 48 } as const;

@@ -17,6 +17,7 @@ export type StackRoutes = {
   ItemHistory: { itemId: string };
   EntryEdit: { itemId: string; entryId: string; recordedAt: Instant };
   Combine: undefined;
+  Export: undefined;
   Trash: undefined;
   Help: undefined;
   Presets: undefined;

@@ -9,7 +9,11 @@ function limited(limit: number, clean: (text: string) => string): StringSchema<s
   return string()
     .defined()
     .transform(clean)
-    .test('length', 'tooLong', (text) => codePointLength(text) <= limit);
+    .test(
+      'length',
+      'tooLong',
+      (text) => text.length <= 2 * limit && codePointLength(text) <= limit,
+    );
 }
 
 /** Each text that the user types, cleaned and then checked. */

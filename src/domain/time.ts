@@ -36,3 +36,8 @@ export function weeksOf(month: Instant, firstWeekday: number): (Instant | null)[
     }),
   );
 }
+
+/** A file's name without its ending, such as `aridaka-backup-2027-01-07-0930`. */
+export function datedName(content: string, now: Instant): string {
+  return `aridaka-${content}-${dayjs(now).format('YYYY-MM-DD-HHmm')}`;
+}

@@ -1,4 +1,5 @@
 import type { AdBanner, Billing } from './billing';
+import type { Files } from './files';
 import type { Biometrics, Hasher, SwitcherCover, Vault } from './lock';
 import type { Repository } from './repository';
 import type { Surface } from './surface';
@@ -30,4 +31,5 @@ export interface Ports {
   billing: Billing;
   AdBanner: AdBanner;
   watchOnline: OnlineWatch;
+  files: Files;
 }

@@ -29,6 +29,7 @@ export interface Repository {
   listEntries(query: EntryQuery): Promise<EntryLine[]>;
   /** One for each id, in the same order. */
   timelines(itemIds: readonly string[]): Promise<Timeline[]>;
+  countEntries(): Promise<number>;
   readArchive(): Promise<Archive>;
   /** `onProgress` is given the share done, from 0 to 1. */
   replaceAll(archive: Archive, onProgress?: (share: number) => void): Promise<void>;

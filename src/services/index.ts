@@ -1,7 +1,9 @@
 import type { i18n } from 'i18next';
 import { createI18n } from '@/src/i18n';
 import type { Ports } from '@/src/ports';
+import { createBackupService, type BackupService } from './backup';
 import { createBookService, type BookService } from './book';
+import { createExportingService, type ExportingService } from './exporting';
 import { createFormats, type Formats } from './formats';
 import { createHistoryService, type HistoryService } from './history';
 import { createLockService, type LockService } from './lock';
@@ -19,10 +21,13 @@ export interface Services {
   notices: NoticesService;
   lock: LockService;
   purchase: PurchaseService;
+  backup: BackupService;
+  exporting: ExportingService;
 }
 
 export function createServices(ports: Ports): Services {
   const i18n = createI18n(ports.locale.languageTags);
+  const formats = createFormats(ports.locale, i18n);
   const book = createBookService(ports);
   const preferences = createPreferencesService(ports.preferenceStore);
   const notices = createNoticesService();
@@ -30,18 +35,21 @@ export function createServices(ports: Ports): Services {
   return {
     ports,
     i18n,
-    formats: createFormats(ports.locale, i18n),
+    formats,
     book,
     history: createHistoryService(ports.repository, book),
     preferences,
     notices,
     lock,
     purchase: createPurchaseService(ports, book, lock),
+    backup: createBackupService(ports, book, preferences, lock),
+    exporting: createExportingService(ports, book, lock, i18n, formats),
   };
 }
 
 /** Reads all that the first screen needs. It never rejects. */
 export async function startServices({
+  ports,
   book,
   preferences,
   lock,
@@ -50,4 +58,5 @@ export async function startServices({
   const [{ created }, { absent }] = await Promise.all([book.open(), preferences.load()]);
   await lock.start(created && absent);
   purchase.start();
+  ports.files.clearTemporary().catch(() => undefined);
 }

@@ -8,9 +8,9 @@ export interface Notice {
 export interface Question {
   title: string;
   message: string;
-  confirmLabel: string;
-  /** Null leaves only the confirming button, for something that the user must read. */
-  cancelLabel?: string | null;
+  /** Without it, the only button is OK. */
+  confirmLabel?: string;
+  cancelLabel?: string;
   danger?: boolean;
 }
 

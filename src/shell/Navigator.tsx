@@ -6,6 +6,7 @@ import { FaultBoundary } from '@/src/components/common';
 import type { BarRoutes, StackRoutes } from '@/src/contexts/routes';
 import { CombineScreen } from '@/src/features/combine';
 import { ItemEditScreen } from '@/src/features/editor';
+import { ExportScreen } from '@/src/features/export';
 import { HelpScreen } from '@/src/features/help';
 import { EntryEditScreen, ItemHistoryScreen } from '@/src/features/history';
 import { PasscodeScreen } from '@/src/features/lock';
@@ -67,6 +68,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Presets" getComponent={() => PresetsScreen} />
         <Stack.Screen name="TabColors" getComponent={() => TabColorsScreen} />
         <Stack.Screen name="Combine" getComponent={() => CombineScreen} />
+        <Stack.Screen name="Export" getComponent={() => ExportScreen} />
         <Stack.Screen name="Trash" getComponent={() => TrashScreen} />
         <Stack.Screen name="Help" getComponent={() => HelpScreen} />
         <Stack.Screen name="Passcode" getComponent={() => PasscodeScreen} />

@@ -26,6 +26,8 @@ export function createDevice(overrides: Partial<Ports> = {}, file = createSqlJsF
     uptime: 36_000_000,
     lock: lock.knobs,
     store,
+    /** The last file handed to the share sheet. */
+    shared: { name: '', content: '' as string | Uint8Array },
     billing: createFakeStore(store, () => {}),
 
     wait(ms: number) {
@@ -65,6 +67,12 @@ export function createDevice(overrides: Partial<Ports> = {}, file = createSqlJsF
           },
         },
         billing: device.billing,
+        files: {
+          share: async (name, _, content) => void (device.shared = { name, content }),
+          sharePdf: async (name, content) => void (device.shared = { name, content }),
+          pick: async () => null,
+          clearTemporary: async () => {},
+        },
         ...lock.ports,
         ...overrides,
       } as Ports);

@@ -10,7 +10,7 @@ export function createSqlJsFile(bytes?: Uint8Array) {
   const file = {
     /** Sees each statement before it runs, and may throw to make it fail. */
     beforeStatement: (_sql: string) => {},
-    setAsideFiles: [] as Uint8Array[],
+    timesSetAside: 0,
     bytes: () => db?.export() ?? bytes ?? new Uint8Array(),
     dispose: () => db?.close(),
 
@@ -42,7 +42,7 @@ export function createSqlJsFile(bytes?: Uint8Array) {
     },
 
     async setAside() {
-      file.setAsideFiles.push(file.bytes());
+      file.timesSetAside += 1;
       db = bytes = undefined;
     },
   };

@@ -51,6 +51,13 @@ export function userOf(services: Services) {
         ...rest,
       });
     },
+    async restore(file: string | Uint8Array) {
+      const bytes = new Uint8Array(typeof file === 'string' ? Buffer.from(file) : file);
+      await services.backup.restore(
+        await services.backup.read({ size: bytes.length, read: async () => bytes }),
+      );
+    },
+    archive: () => services.ports.repository.readArchive(),
     entries: (name: string) => services.history.listEntries({ itemId: item(name).id }),
     names: (tab = 'Main') => listedItems(read(), tabId(tab)).map((each) => each.name),
     /** A tab's total as shown or, without a tab, the grand total. */

@@ -15,7 +15,7 @@ export function QuestionDialog(): ReactElement | null {
     <Dialog title={title} onClose={() => answer(false)}>
       <Label tone="muted">{message}</Label>
       <ButtonRow>
-        {cancelLabel !== null && (
+        {confirmLabel !== undefined && (
           <Button
             look="quiet"
             label={cancelLabel ?? t('common.cancel')}
@@ -25,7 +25,7 @@ export function QuestionDialog(): ReactElement | null {
         <Button
           testID="confirm"
           look={danger ? 'danger' : 'primary'}
-          label={confirmLabel}
+          label={confirmLabel ?? t('common.ok')}
           onPress={() => answer(true)}
         />
       </ButtonRow>

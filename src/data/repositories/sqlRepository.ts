@@ -1,7 +1,7 @@
 import { createQueue } from '@/src/domain/queue';
 import type { Repository } from '@/src/ports/repository';
 import type { DatabaseFile, SqlConnection } from '@/src/ports/database';
-import { inTransaction } from '../database/connection';
+import { inTransaction, selectJson } from '../database/connection';
 import { migrate } from '../database/migrations';
 import { selectBook } from './bookQueries';
 import { selectAllEntries, selectEntryLines, selectTimelines } from './historyQueries';
@@ -51,6 +51,7 @@ export function createSqlRepository(file: DatabaseFile): Repository {
     commit: (patch, monthEnd) => write((db) => writePatch(db, patch, monthEnd)),
     listEntries: (query) => read((db) => selectEntryLines(db, query)),
     timelines: (itemIds) => read((db) => selectTimelines(db, itemIds)),
+    countEntries: () => read((db) => selectJson(db, '(SELECT count(*) FROM entries)')),
     readArchive: () =>
       read(async (db) => ({
         ...(await selectBook(db, Number.MAX_SAFE_INTEGER)),

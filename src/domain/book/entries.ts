@@ -1,5 +1,5 @@
 import type { Cents } from '../amounts/cents';
-import type { EntryLine } from './model';
+import type { Entry, EntryLine } from './model';
 
 type Dated = Pick<EntryLine, 'recordedAt' | 'seq'>;
 
@@ -23,4 +23,14 @@ export function differenceOf({
   previousAmount,
 }: Pick<EntryLine, 'amount' | 'previousAmount'>): Cents | null {
   return previousAmount === null ? null : amount - previousAmount;
+}
+
+/** Each item's latest entry, of entries given in the order written. */
+export function latestByItem(history: readonly Entry[]): Map<string, Entry> {
+  const latest = new Map<string, Entry>();
+  for (const entry of history) {
+    if (entry.recordedAt >= (latest.get(entry.itemId)?.recordedAt ?? -Infinity))
+      latest.set(entry.itemId, entry);
+  }
+  return latest;
 }

@@ -49,3 +49,11 @@ export function colorIndexOf(tabs: readonly Tab[], tabId: string | null): number
   const place = tabs.findIndex((tab) => tab.id === tabId);
   return place < 0 ? null : (tabs[place]?.colorIndex ?? place % TAB_COLOR_COUNT);
 }
+
+export function tabNameIn(
+  tabs: readonly Tab[],
+  tabId: string | null,
+  favoritesName: string,
+): string {
+  return tabId === FAVORITES ? favoritesName : (tabs.find((tab) => tab.id === tabId)?.name ?? '');
+}

@@ -1,7 +1,9 @@
 export { amount } from './amount';
+export { backup } from './backup';
 export { combine } from './combine';
 export { common } from './common';
 export { editor } from './editor';
+export { exporting } from './exporting';
 export { help } from './help';
 export { history } from './history';
 export { item } from './item';

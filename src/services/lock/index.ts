@@ -22,11 +22,7 @@ export function createLockService(
   const store = createLockStore(ports, preferences);
 
   function report(trouble: 'unreadable' | 'vanished'): null {
-    void notices.ask({
-      ...words.t(`lock.trouble.${trouble}`, { returnObjects: true }),
-      confirmLabel: words.t('common.ok'),
-      cancelLabel: null,
-    });
+    void notices.ask(words.t(`lock.trouble.${trouble}`, { returnObjects: true }));
     return null;
   }
 

@@ -22,6 +22,7 @@ export function BalancesSheets({ book, tabId, sheet, openSheet }: Props): ReactE
     case 'more':
       return (
         <MoreSheet
+          tabId={tabId}
           onEditTab={tab && (() => openSheet({ kind: 'tab', id: tab.id }))}
           onClose={close}
         />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarPage, PageBody, TitledCard } from '@/src/components/layout';
+import { BackupCard } from '@/src/features/backup';
 import { LockCard } from '@/src/features/lock';
 import { RemoveAdsRow } from '@/src/features/purchase';
 import { DisplayCard } from '../components/DisplayCard';
@@ -17,6 +18,7 @@ export function SettingsHomeScreen(): ReactElement {
           <RemoveAdsRow />
         </TitledCard>
         <LockCard />
+        <BackupCard />
         <ListCard />
         <DisplayCard />
         <EnteringCard />
