@@ -13,7 +13,7 @@ test('a damaged database is reported, and neither written to nor replaced', asyn
   expect(statusOf(user)).toBe('damaged');
   await expect(user.add('A', 1)).rejects.toThrow();
   expect(statements.filter((sql) => !sql.startsWith('PRAGMA'))).toEqual([]);
-  expect(device.file.setAsideFiles).toEqual([]);
+  expect(device.file.timesSetAside).toBe(0);
 });
 
 test('a database from a later release is left as it is', async () => {
