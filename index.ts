@@ -12,6 +12,7 @@ import { deviceDatabaseFile } from '@/src/device/databaseFile';
 import { deviceFiles } from '@/src/device/files';
 import { deviceHaptics } from '@/src/device/haptics';
 import { deviceHasher } from '@/src/device/hasher';
+import { deviceHomeScreen } from '@/src/device/homeScreen';
 import { deviceLifecycle } from '@/src/device/lifecycle';
 import { readDeviceLocale } from '@/src/device/locale';
 import { watchDeviceOnline } from '@/src/device/network';
@@ -40,5 +41,6 @@ registerRootComponent(
     AdBanner: AdFreeBanner,
     watchOnline: watchDeviceOnline,
     files: deviceFiles,
+    homeScreen: deviceHomeScreen,
   }),
 );

@@ -5,6 +5,7 @@ import { watchDeviceOnline } from '@/src/device/network';
 import type { Ports } from '@/src/ports';
 import { createBrowserBilling } from './stand-ins/billing';
 import { browserFiles } from './stand-ins/files';
+import { browserHomeScreen } from './stand-ins/homeScreen';
 import { readBrowserLocale } from './stand-ins/locale';
 import { browserHasher, browserVault, scriptedBiometrics } from './stand-ins/lock';
 import { createStorage } from './stand-ins/storage';
@@ -35,5 +36,6 @@ export function createBrowserPorts(): Ports {
     AdBanner: SwitchedBanner,
     watchOnline: watchDeviceOnline,
     files: browserFiles,
+    homeScreen: browserHomeScreen,
   };
 }

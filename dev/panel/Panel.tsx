@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { widgetSnapshot } from '../stand-ins/homeScreen';
 import { setSwitch, switches, SWITCHES, type SwitchName } from '../switches';
 
 /** Commands the stand-ins. */
 export function Panel(): ReactElement {
   const current = useStore(switches);
+  const { lines, emptyText } = useStore(widgetSnapshot);
   return (
     <aside className="panel">
       <h2>Stand-ins</h2>
@@ -21,6 +23,8 @@ export function Panel(): ReactElement {
       <small>
         A sample fills only an empty database. To try one beside your data, set storage to memory.
       </small>
+      <h2>Widget</h2>
+      <pre>{lines.map(({ name, figure }) => `${name}: ${figure}`).join('\n') || emptyText}</pre>
     </aside>
   );
 }

@@ -49,8 +49,7 @@
   align-items: center;
   justify-content: space-between;
 }
-.panel select,
-.panel button {
+.panel select {
   min-width: 140px;
   padding: 6px;
   font: inherit;

@@ -22,6 +22,7 @@ export type StackRoutes = {
   Help: undefined;
   Presets: undefined;
   TabColors: undefined;
+  Widgets: undefined;
   RemoveAds: undefined;
   /** With a period, it asks for proof and sets that. Without, it sets the code. */
   Passcode: { keepLoginMinutes?: number };

@@ -1,5 +1,6 @@
 import type { AdBanner, Billing } from './billing';
 import type { Files } from './files';
+import type { HomeScreen } from './homeScreen';
 import type { Biometrics, Hasher, SwitcherCover, Vault } from './lock';
 import type { Repository } from './repository';
 import type { Surface } from './surface';
@@ -32,4 +33,5 @@ export interface Ports {
   AdBanner: AdBanner;
   watchOnline: OnlineWatch;
   files: Files;
+  homeScreen: HomeScreen;
 }

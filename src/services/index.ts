@@ -10,6 +10,7 @@ import { createLockService, type LockService } from './lock';
 import { createNoticesService, type NoticesService } from './notices';
 import { createPreferencesService, type PreferencesService } from './preferences';
 import { createPurchaseService, type PurchaseService } from './purchase';
+import { keepWidgetsCurrent } from './widget';
 
 export interface Services {
   ports: Ports;
@@ -32,6 +33,7 @@ export function createServices(ports: Ports): Services {
   const preferences = createPreferencesService(ports.preferenceStore);
   const notices = createNoticesService();
   const lock = createLockService(ports, preferences, notices, i18n);
+  keepWidgetsCurrent(ports.homeScreen, book, i18n.t, formats);
   return {
     ports,
     i18n,

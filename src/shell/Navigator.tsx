@@ -9,6 +9,7 @@ import { ItemEditScreen } from '@/src/features/editor';
 import { ExportScreen } from '@/src/features/export';
 import { HelpScreen } from '@/src/features/help';
 import { EntryEditScreen, ItemHistoryScreen } from '@/src/features/history';
+import { WidgetsScreen } from '@/src/features/home-screen';
 import { PasscodeScreen } from '@/src/features/lock';
 import { UpdateLogScreen } from '@/src/features/log';
 import { BalancesScreen } from '@/src/features/main';
@@ -73,6 +74,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Help" getComponent={() => HelpScreen} />
         <Stack.Screen name="Passcode" getComponent={() => PasscodeScreen} />
         <Stack.Screen name="RemoveAds" getComponent={() => RemoveAdsScreen} />
+        <Stack.Screen name="Widgets" getComponent={() => WidgetsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -73,6 +73,7 @@ export function createDevice(overrides: Partial<Ports> = {}, file = createSqlJsF
           pick: async () => null,
           clearTemporary: async () => {},
         },
+        homeScreen: { showInWidgets: async () => {} },
         ...lock.ports,
         ...overrides,
       } as Ports);

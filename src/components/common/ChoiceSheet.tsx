@@ -3,15 +3,22 @@ import { View } from 'react-native';
 import { TickRow, type Choice } from '../core';
 import { Sheet } from '../layout';
 
+interface Props<Value> extends Omit<Choice<Value>, 'value'> {
+  value: Value | undefined;
+  pictureOf?: (value: Value) => ReactElement;
+  onClose: () => void;
+}
+
 /** Many choices as a list, which closes when one is picked. */
 export function ChoiceSheet<Value>({
   title,
   values,
   value,
   labelOf,
+  pictureOf,
   onChange,
   onClose,
-}: Choice<Value> & { onClose: () => void }): ReactElement {
+}: Props<Value>): ReactElement {
   function pick(picked: Value): void {
     onClose();
     onChange(picked);
@@ -20,13 +27,15 @@ export function ChoiceSheet<Value>({
   return (
     <Sheet title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>
-        {values.map((each) => (
+        {values.map((each, index) => (
           <TickRow
-            key={String(each)}
+            key={index}
             title={labelOf(each)}
             checked={each === value}
             onPress={() => pick(each)}
-          />
+          >
+            {pictureOf?.(each)}
+          </TickRow>
         ))}
       </View>
     </Sheet>

@@ -1,3 +1,5 @@
+import type { AppIconName } from '@/src/constants/appIcons';
+
 export const SORT_MODES = [
   'manual',
   'kana',
@@ -39,7 +41,7 @@ export interface Settings {
   totalMode: TotalMode;
   /** The tabs pinned as tab 1 and tab 2 of the total. */
   compareTabIds: [string | null, string | null];
-  appIcon: string;
+  appIcon: AppIconName;
 }
 
 export const DEFAULT_SETTINGS: Settings = {

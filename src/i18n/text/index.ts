@@ -6,6 +6,7 @@ export { editor } from './editor';
 export { exporting } from './exporting';
 export { help } from './help';
 export { history } from './history';
+export { homeScreen } from './homeScreen';
 export { item } from './item';
 export { lock } from './lock';
 export { log } from './log';

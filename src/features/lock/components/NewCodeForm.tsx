@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Callout } from '@/src/components/core';
 import { ButtonRow, PageFoot } from '@/src/components/layout';
+import { useSetting } from '@/src/hooks/useBook';
 import { useBiometricsAvailable } from '../hooks/useBiometricsAvailable';
 import { useNewCode } from '../hooks/useNewCode';
 import { PadBody } from './PadBody';
@@ -16,6 +17,7 @@ export function NewCodeForm({ onStored, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const available = useBiometricsAvailable();
   const { pad, repeating, clearable, submit } = useNewCode(onStored);
+  const hasWidgets = useSetting('widgetItemIds').length > 0;
   const clearing = submit !== null && pad.code === '';
   return (
     <>
@@ -25,6 +27,7 @@ export function NewCodeForm({ onStored, onCancel }: Props): ReactElement {
         ) : (
           <Callout text={t('lock.resetByBiometrics')} />
         )}
+        {hasWidgets && <Callout tone="warning" text={t('homeScreen.lockWarning')} />}
         <PasscodePad
           pad={pad}
           title={t(repeating ? 'lock.repeat' : 'lock.newCode')}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Glyph, TickRow } from '@/src/components/core';
-import { Sheet } from '@/src/components/layout';
+import { ChoiceSheet } from '@/src/components/common';
+import { Glyph } from '@/src/components/core';
 import { markItem } from '@/src/domain/actions/items';
 import type { Item } from '@/src/domain/book/model';
 import { useAction } from '@/src/hooks/useAction';
@@ -13,26 +12,15 @@ export function MarkSheet({ item, onClose }: { item: Item; onClose: () => void }
   const { t } = useTranslation();
   const { colors } = useLook();
   const act = useAction();
-
-  function pick(mark: number): void {
-    onClose();
-    void act(markItem, item.id, mark);
-  }
-
   return (
-    <Sheet title={t('main.markStyle')} onClose={onClose}>
-      <View role="radiogroup" aria-label={t('main.markStyle')}>
-        {MARK_STYLES.map(({ name, icon }, index) => (
-          <TickRow
-            key={name}
-            title={t(`main.marks.${name}`)}
-            checked={item.favoriteMark === index + 1}
-            onPress={() => pick(index + 1)}
-          >
-            <Glyph filled icon={icon} color={colors.graph} />
-          </TickRow>
-        ))}
-      </View>
-    </Sheet>
+    <ChoiceSheet
+      title={t('main.markStyle')}
+      values={MARK_STYLES}
+      value={MARK_STYLES[item.favoriteMark - 1]}
+      labelOf={({ name }) => t(`main.marks.${name}`)}
+      pictureOf={({ icon }) => <Glyph filled icon={icon} color={colors.graph} />}
+      onChange={(style) => act(markItem, item.id, MARK_STYLES.indexOf(style) + 1)}
+      onClose={onClose}
+    />
   );
 }

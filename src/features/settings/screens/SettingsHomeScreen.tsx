@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarPage, PageBody, TitledCard } from '@/src/components/layout';
 import { BackupCard } from '@/src/features/backup';
+import { HomeScreenCard } from '@/src/features/home-screen';
 import { LockCard } from '@/src/features/lock';
 import { RemoveAdsRow } from '@/src/features/purchase';
 import { DisplayCard } from '../components/DisplayCard';
@@ -23,6 +24,7 @@ export function SettingsHomeScreen(): ReactElement {
         <DisplayCard />
         <EnteringCard />
         <FavoritesCard />
+        <HomeScreenCard />
       </PageBody>
     </BarPage>
   );

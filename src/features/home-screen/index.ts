@@ -1,0 +1,2 @@
+export { HomeScreenCard } from './components/HomeScreenCard';
+export { WidgetsScreen } from './screens/WidgetsScreen';
