@@ -45,7 +45,7 @@ module.exports = defineConfig([
   expo,
   {
     files: ['**/*.{js,cjs}'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -21,10 +21,10 @@ function layout(
   { colorScheme, widgetFamily }: WidgetEnvironment,
 ): ReactElement {
   'widget';
-  const [surface, text, muted, danger] =
+  const { surface, text, muted, danger } =
     colorScheme === 'dark'
-      ? ['#1E1E26', '#F0ECE4', '#ABA7B5', '#FF9189']
-      : ['#FFFFFF', '#1A1A1E', '#5C5C66', '#B3261E'];
+      ? { surface: '#1E1E26', text: '#F0ECE4', muted: '#ABA7B5', danger: '#FF9189' }
+      : { surface: '#FFFFFF', text: '#1A1A1E', muted: '#5C5C66', danger: '#B3261E' };
   const quiet = [font({ size: 13 }), foregroundStyle(muted)];
 
   const rows = lines.map((line, slot) => {

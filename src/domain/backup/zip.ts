@@ -12,13 +12,11 @@ const LITTER = /(^|\/)(__MACOSX\/|\.[^/]*$|Thumbs\.db$|desktop\.ini$)/;
 export function zipBackup(name: string, json: string): Promise<Uint8Array> {
   const bytes = new TextEncoder().encode(json);
   if (bytes.length > MAX_BACKUP_BYTES) throw new BackupProblem('tooLarge');
-  return new JSZip()
-    .file(name, bytes)
-    .generateAsync({
-      type: 'uint8array',
-      compression: 'DEFLATE',
-      compressionOptions: { level: 1 },
-    });
+  return new JSZip().file(name, bytes).generateAsync({
+    type: 'uint8array',
+    compression: 'DEFLATE',
+    compressionOptions: { level: 1 },
+  });
 }
 
 /** Counts what a file unpacks to without keeping it, because the size that it states may be false. */
