@@ -72,6 +72,8 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
       'no-console': 'error',
+      // Reports what would make React Compiler skip a component.
+      'react-hooks/todo': 'error',
     },
   },
   {

@@ -14,8 +14,7 @@ function findChromium() {
 
 export const launchOptions = {
   executablePath: process.env.CHROMIUM ?? findChromium(),
-  // Skia needs WebGL, which a machine without a GPU draws in software.
-  args: ['--disable-background-networking', '--enable-unsafe-swiftshader'],
+  args: ['--disable-background-networking'],
 };
 
 export const PHONE = {

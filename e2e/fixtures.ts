@@ -2,17 +2,13 @@ import { expect, test as base } from '@playwright/test';
 import { AppPage } from './pages/AppPage';
 import { LockPage } from './pages/LockPage';
 
-/** Software WebGL remarks on its own speed. */
-const FROM_THE_DRIVER = /GL Driver Message/;
-
 /** Every test also fails on an error in the console, or on a request to another host. */
 export const test = base.extend<{ app: AppPage; lock: LockPage }>({
   app: async ({ page }, provide) => {
     const complaints: string[] = [];
     page.on('pageerror', (error) => complaints.push(String(error)));
     page.on('console', (message) => {
-      const serious = ['error', 'warning'].includes(message.type());
-      if (serious && !FROM_THE_DRIVER.test(message.text())) complaints.push(message.text());
+      if (['error', 'warning'].includes(message.type())) complaints.push(message.text());
     });
     page.on('request', (request) => {
       if (/^https?:\/\/(?!localhost:)/.test(request.url())) complaints.push(request.url());

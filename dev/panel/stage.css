@@ -68,3 +68,9 @@
   background: light-dark(#dcdce4, #2c2c38);
   font: 13px InstrumentSans_400Regular;
 }
+/* On a phone, a screen that is out of view keeps its layout. Without one, a list draws every row. */
+.phone [aria-hidden='true'][style*='display: none;'],
+.phone [style*='z-index: -1;'] > [aria-hidden='true'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

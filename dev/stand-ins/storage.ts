@@ -1,6 +1,5 @@
 import { createSqlRepository } from '@/src/data/repositories/sqlRepository';
 import { NewerDataError, type Repository } from '@/src/ports/repository';
-import { sampleArchive } from '../samples/sampleArchive';
 import type { Switches } from '../switches';
 import { createBrowserDatabaseFile } from './databaseFile';
 import { createMemoryRepository } from './memoryRepository';
@@ -21,6 +20,7 @@ export function createStorage({ storage, sample }: Switches): Repository {
       if (unopenable) return storage === 'newer' ? Promise.reject(new NewerDataError()) : refuse();
       const opening = await real.open();
       if (sample !== 'none') {
+        const { sampleArchive } = await import('../samples/sampleArchive');
         const { tabs, items } = await real.load(0);
         if (tabs.length + items.length === 0)
           await real.replaceAll(sampleArchive(sample, Date.now()));

@@ -42,13 +42,23 @@ function createBackKey(): Surface['onBack'] {
   };
 }
 
+/** On a phone, `aria-hidden` also keeps the focus out. A browser needs `inert` for that. */
+function mirrorHiddenAsInert(): void {
+  new MutationObserver((changes) => {
+    for (const { target } of changes) {
+      if (target instanceof HTMLElement) target.inert = target.ariaHidden === 'true';
+    }
+  }).observe(document.body, { subtree: true, attributeFilter: ['aria-hidden'] });
+}
+
 export function createBrowserSurface(): Surface {
+  mirrorHiddenAsInert();
   return {
     loadFonts,
-    hideSplash: () => undefined,
+    // A phone has all its code at hand. Here the rest is fetched before the network can go.
+    hideSplash: () =>
+      void setTimeout(() => import('@/src/domain/backup').catch(() => undefined), 300),
     loadSkia: async () => (await import('./skia')).loadSkiaWasm(),
-    // A browser allows 16 WebGL contexts, and a list has more rows than that.
-    rowCanvasProps: { __destroyWebGLContextAfterRender: true },
     claimTouch: createTouchClaim(),
     onBack: createBackKey(),
     leaveApp: () => undefined,

@@ -11,7 +11,6 @@ export function createDeviceSurface(): Surface {
     hideSplash: hide,
     // Skia is linked into the app.
     loadSkia: () => Promise.resolve(),
-    rowCanvasProps: {},
     // An active gesture handler already cancels scrolling and taps.
     claimTouch: () => () => undefined,
     leaveApp: () => BackHandler.exitApp(),

@@ -7,8 +7,6 @@ export interface Surface {
   hideSplash(): void;
   /** Resolves when Skia may be imported. */
   loadSkia(): Promise<void>;
-  /** Props for a Skia canvas of which many show at once. */
-  rowCanvasProps: object;
   /** Keeps the touch under way from scrolling or tapping, until the result is called. */
   claimTouch(): Unsubscribe;
   /** Takes over the Back button. The handler added last is the one called. */

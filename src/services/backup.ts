@@ -1,8 +1,5 @@
 import { BackupProblem, MAX_BACKUP_BYTES } from '@/src/domain/backup/problem';
-import { readBackupJson } from '@/src/domain/backup/read';
 import type { BackupContent } from '@/src/domain/backup/shape';
-import { writeBackupJson } from '@/src/domain/backup/write';
-import { unzipBackup, zipBackup } from '@/src/domain/backup/zip';
 import { datedName } from '@/src/domain/time';
 import type { Ports } from '@/src/ports';
 import type { PickedFile } from '@/src/ports/files';
@@ -24,6 +21,10 @@ export interface BackupService {
   restore(content: BackupContent, onProgress?: (share: number) => void): Promise<void>;
 }
 
+/** Launch does not need the format, or the zip library that comes with it. */
+const loadFormat = (): Promise<typeof import('@/src/domain/backup')> =>
+  import('@/src/domain/backup');
+
 export function createBackupService(
   { repository, files, clock, newId }: Ports,
   book: BookService,
@@ -35,10 +36,8 @@ export function createBackupService(
     async make() {
       const now = clock.now();
       const name = datedName('backup', now);
-      const zip = await zipBackup(
-        `${name}.json`,
-        writeBackupJson(await repository.readArchive(), now),
-      );
+      const { packBackup } = await loadFormat();
+      const zip = await packBackup(await repository.readArchive(), `${name}.json`, now);
       await errand(() => files.share(`${name}.zip`, 'application/zip', zip));
       await preferences.set({ lastBackupAt: now });
     },
@@ -57,8 +56,7 @@ export function createBackupService(
     },
     async read(file) {
       if (file.size > MAX_BACKUP_BYTES) throw new BackupProblem('tooLarge');
-      // Twice, for a backup that was zipped again without being unpacked.
-      return readBackupJson(await file.read().then(unzipBackup).then(unzipBackup), newId);
+      return (await loadFormat()).unpackBackup(await file.read(), newId);
     },
     restore: (content, onProgress) =>
       book.replace(

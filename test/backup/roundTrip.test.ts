@@ -166,3 +166,17 @@ test('restoring over a database that cannot be opened sets it aside', async () =
   await user.restore(zip);
   expect([await user.archive(), device.file.timesSetAside]).toEqual([archive, 1]);
 });
+
+test('so does restoring over one that opens, but whose history is damaged', async () => {
+  const { device: source, zip, archive } = await backedUp();
+  const bytes = Buffer.from(source.file.bytes());
+  const page = bytes.indexOf(archive.history[150].id + archive.history[150].itemId) & ~4095;
+  const device = createDevice(
+    {},
+    createSqlJsFile(new Uint8Array(bytes.fill(7, page, page + 4096))),
+  );
+  const user = await device.launch();
+  expect(user.read().items).toHaveLength(12);
+  await user.restore(zip);
+  expect([await user.archive(), device.file.timesSetAside]).toEqual([archive, 1]);
+});

@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { useServices } from '@/src/hooks/useServices';
+import { useWidth } from '@/src/hooks/useWidth';
 import type { Surface } from '@/src/ports/surface';
 import type { Outline } from './shapes';
 import type { SkiaCanvas } from './SkiaCanvas';
@@ -16,15 +17,13 @@ async function loadCanvas(surface: Surface): Promise<void> {
 interface Props {
   height: number;
   outlinesFor: (width: number) => readonly Outline[];
-  /** It stands in a list row, so many show at once. */
-  inRow?: boolean;
 }
 
 /** A Skia picture as wide as its parent. Its figures must also be given as text. */
-export function Drawing({ height, outlinesFor, inRow }: Props): ReactElement {
+export function Drawing({ height, outlinesFor }: Props): ReactElement {
   const { surface } = useServices().ports;
   const { Canvas } = useSkia();
-  const [width, setWidth] = useState(0);
+  const [width, measuring] = useWidth();
 
   useEffect(() => {
     // If Skia does not load the figures still show, and the next chart tries again.
@@ -32,21 +31,9 @@ export function Drawing({ height, outlinesFor, inRow }: Props): ReactElement {
   }, [Canvas, surface]);
 
   return (
-    <View
-      aria-hidden
-      style={[styles.drawing, { height }]}
-      // A screen out of view measures 0, and should find its picture still drawn on return.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setWidth(Math.floor(layout.width))
-      }
-    >
+    <View aria-hidden style={[styles.drawing, { height }]} {...measuring}>
       {Canvas && width > 0 && (
-        <Canvas
-          width={width}
-          height={height}
-          outlines={outlinesFor(width)}
-          {...(inRow && surface.rowCanvasProps)}
-        />
+        <Canvas width={width} height={height} outlines={outlinesFor(width)} />
       )}
     </View>
   );

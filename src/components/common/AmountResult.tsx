@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/src/constants/tokens';
-import type { Cents } from '@/src/domain/amounts/cents';
+import { ZERO, type Cents } from '@/src/domain/amounts/cents';
 import type { AmountEntry } from '@/src/hooks/useAmountEntry';
 import { useServices } from '@/src/hooks/useServices';
 import { Figure, Label, Tag, toneOfChange } from '../core';
@@ -27,10 +27,10 @@ export function AmountResult({ entry: { cents, problem }, previous }: Props): Re
         <View style={styles.part}>
           <Label tone="muted">=</Label>
           <Figure testID="amount-result" align="left" text={formats.amount(cents)} />
-          {compared && cents * previous < 0n && (
+          {compared && cents * previous < ZERO && (
             <Tag
               tone="warning"
-              text={t(cents < 0n ? 'amount.nowNegative' : 'amount.nowPositive')}
+              text={t(cents < ZERO ? 'amount.nowNegative' : 'amount.nowPositive')}
             />
           )}
         </View>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/src/constants/tokens';
 import { CardSlice, Label } from '../core';
+import { LIST_SETTINGS } from './listSettings';
 
 export interface RowGroup<Row> {
   title?: string;
@@ -22,8 +23,6 @@ interface Props<Row> {
   onEndReached?: () => void;
 }
 
-const NO_ANCHORING = { disabled: true };
-
 function linesOf<Row>({ title, rows }: RowGroup<Row>): Line<Row>[] {
   const lines = rows.map((row, index) => ({
     row,
@@ -41,7 +40,7 @@ export function GroupedList<Row>({ groups, renderRow, head, ...list }: Props<Row
       tabIndex={0}
       data={groups.flatMap(linesOf)}
       getItemType={(line) => typeof line}
-      maintainVisibleContentPosition={NO_ANCHORING}
+      {...LIST_SETTINGS}
       contentContainerStyle={styles.content}
       ListHeaderComponent={head ? <View style={styles.head}>{head}</View> : null}
       renderItem={({ item: line }) =>

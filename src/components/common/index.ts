@@ -9,6 +9,7 @@ export { FormField } from './FormField';
 export { GroupedList, type GroupedListHandle, type RowGroup } from './GroupedList';
 export { itemGroups, ItemTick } from './ItemChecklist';
 export { Keypad } from './Keypad';
+export { LIST_SETTINGS } from './listSettings';
 export { MonthGrid, type DayState } from './MonthGrid';
 export { NoItems } from './NoItems';
 export { spokenActions } from './spokenActions';

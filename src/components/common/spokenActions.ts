@@ -1,11 +1,14 @@
 import type { ViewProps } from 'react-native';
 
+type SpokenAction = [label: string, run: () => void];
+
 /** Offers a control's gestures to a screen reader, each under its label. */
 export function spokenActions(
-  actions: Record<string, () => void>,
+  ...offered: (SpokenAction | false)[]
 ): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  const actions = new Map(offered.filter((action) => action !== false));
   return {
-    accessibilityActions: Object.keys(actions).map((label) => ({ name: label, label })),
-    onAccessibilityAction: ({ nativeEvent }) => actions[nativeEvent.actionName]?.(),
+    accessibilityActions: Array.from(actions.keys(), (label) => ({ name: label, label })),
+    onAccessibilityAction: ({ nativeEvent }) => actions.get(nativeEvent.actionName)?.(),
   };
 }

@@ -31,6 +31,8 @@ export function createSqlRepository(file: DatabaseFile): Repository {
     await closing?.closeAsync();
   }
 
+  const setAside = (): Promise<void> => close().then(() => file.setAside());
+
   async function open(): Promise<{ created: boolean }> {
     await close();
     const db = await file.connect();
@@ -57,7 +59,15 @@ export function createSqlRepository(file: DatabaseFile): Repository {
         ...(await selectBook(db, Number.MAX_SAFE_INTEGER)),
         history: await selectAllEntries(db),
       })),
-    replaceAll: (archive, onProgress) => write((db) => writeArchive(db, archive, onProgress)),
-    setAside: () => queue(() => close().then(() => file.setAside())),
+    replaceAll(archive, onProgress) {
+      const replace = (): Promise<void> => write((db) => writeArchive(db, archive, onProgress));
+      return replace().catch(async (error: unknown) => {
+        // A file can open and still be damaged further in, where no transaction can mend it.
+        if (!String(error).includes('disk image is malformed')) throw error;
+        await queue(() => setAside().then(open));
+        return replace();
+      });
+    },
+    setAside: () => queue(setAside),
   };
 }

@@ -3,6 +3,9 @@ import { MAX_CENTS } from '@/src/constants/limits';
 /** Hundredths of a currency unit. An amount never passes through a binary fraction. */
 export type Cents = bigint;
 
+/** For components and hooks, which React Compiler skips if they hold a bigint literal. */
+export const ZERO: Cents = 0n;
+
 export function magnitude(value: bigint): bigint {
   return value < 0n ? -value : value;
 }

@@ -20,7 +20,7 @@ export function ReplaceDialog({ content, present, onCancel, onConfirm }: Props):
   const styles = useStyles();
   const { formats } = useServices();
   const { making, make } = useMakeBackup();
-  const written = (count: number): string => formats.amount(BigInt(count) * 100n);
+  const written = (count: number): string => formats.amount(BigInt(count * 100));
   const rows = [
     ['', t('backup.here'), t('backup.inFile')],
     ...(['tabs', 'items', 'history'] as const).map((kind) => [

@@ -31,7 +31,7 @@ export function HistoryRow({ entry, symbol, future, held, onHold, onPress }: Pro
       delayLongPress={LONG_PRESS_MS}
       onLongPress={onHold}
       onPress={onPress}
-      {...spokenActions({ [t('history.showDifference')]: onHold })}
+      {...spokenActions([t('history.showDifference'), onHold])}
     >
       <AmountLines
         title={formats.date(entry.recordedAt)}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackRoutes } from '@/src/contexts/routes';
-import type { Cents } from '@/src/domain/amounts/cents';
+import { ZERO, type Cents } from '@/src/domain/amounts/cents';
 import { latestAfterEdit } from '@/src/domain/book/entries';
 import type { EntryLine, Item } from '@/src/domain/book/model';
 import type { Instant } from '@/src/domain/time';
@@ -69,7 +69,7 @@ export function useEntryForm({ item, entry, newestTwo }: EntrySubject): EntryFor
           amount: money(entry.amount),
           day: formats.date(entry.recordedAt),
           name: item.name,
-          then: money(secondLatest?.amount ?? 0n),
+          then: money(secondLatest?.amount ?? ZERO),
         },
       ),
       confirmLabel: t('common.delete'),

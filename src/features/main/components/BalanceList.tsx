@@ -5,7 +5,7 @@ import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { EmptyState } from '@/src/components/common';
+import { EmptyState, LIST_SETTINGS } from '@/src/components/common';
 import { CardSlice } from '@/src/components/core';
 import { LiftedRow, ReorderSlot, useReorder } from '@/src/components/reorder';
 import { SPACE, TARGET } from '@/src/constants/tokens';
@@ -28,8 +28,6 @@ interface Props {
   on: RowEvents;
   onAdd: () => void;
 }
-
-const NO_ANCHORING = { disabled: true };
 
 export function BalanceList({ tabId, items, settings, today, on, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
@@ -65,7 +63,7 @@ export function BalanceList({ tabId, items, settings, today, on, onAdd }: Props)
         <FlashList
           ref={list}
           data={items}
-          maintainVisibleContentPosition={NO_ANCHORING}
+          {...LIST_SETTINGS}
           renderItem={({ item, index }) => (
             <ReorderSlot axis="y" shift={shiftOf(index)} vacant={item === lifted}>
               <CardSlice first={index === 0} last={index === items.length - 1}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { barPath, Drawing, type Outline } from '@/src/components/charts';
-import type { Cents } from '@/src/domain/amounts/cents';
+import { ZERO, type Cents } from '@/src/domain/amounts/cents';
 import { placeIn, type Extent } from '@/src/domain/amounts/scale';
 import { useLook } from '@/src/hooks/useLook';
 
@@ -9,7 +9,7 @@ const HEIGHT = 5;
 /** An amount against the largest of its tab. A negative one runs left from zero. */
 export function InlineBar({ amount, extent }: { amount: Cents; extent: Extent }): ReactElement {
   const { colors } = useLook();
-  const zero = placeIn(extent, 0n);
+  const zero = placeIn(extent, ZERO);
   const tip = placeIn(extent, amount);
 
   function outlinesFor(width: number): Outline[] {
@@ -27,5 +27,5 @@ export function InlineBar({ amount, extent }: { amount: Cents; extent: Extent })
     ];
   }
 
-  return <Drawing inRow height={HEIGHT} outlinesFor={outlinesFor} />;
+  return <Drawing height={HEIGHT} outlinesFor={outlinesFor} />;
 }

@@ -5,6 +5,7 @@ import { spokenActions, SwipeRow } from '@/src/components/common';
 import { Figure, Label, toneOfAmount, toneOfChange, Touchable } from '@/src/components/core';
 import { Split } from '@/src/components/layout';
 import { SPACE } from '@/src/constants/tokens';
+import { ZERO } from '@/src/domain/amounts/cents';
 import type { Extent } from '@/src/domain/amounts/scale';
 import { differenceOf } from '@/src/domain/book/entries';
 import type { Item } from '@/src/domain/book/model';
@@ -48,16 +49,16 @@ export const ItemRow = memo(function ItemRow({
         <Touchable
           onPress={press}
           style={styles.body}
-          {...spokenActions({
-            [t('main.actions')]: () => on.openActions(item),
-            ...(inFavorites && { [t('main.goToTab')]: () => on.goToTab(item) }),
-          })}
+          {...spokenActions(
+            [t('main.actions'), () => on.openActions(item)],
+            inFavorites && [t('main.goToTab'), () => on.goToTab(item)],
+          )}
         >
           <Split
             end={
               <Figure
                 testID="item-amount"
-                tone={counted ? toneOfAmount(shown.hidden ? 0n : item.amount) : 'muted'}
+                tone={counted ? toneOfAmount(shown.hidden ? ZERO : item.amount) : 'muted'}
                 text={shown.amount(item.amount, item.currencySymbol)}
               />
             }

@@ -35,7 +35,7 @@ export function MarkButton({ item, on }: { item: Item; on: RowEvents }): ReactEl
       onPress={() => on.toggleMark(item)}
       onLongPress={() => on.chooseMark(item)}
       style={styles.button}
-      {...spokenActions({ [t('main.markStyle')]: () => on.chooseMark(item) })}
+      {...spokenActions([t('main.markStyle'), () => on.chooseMark(item)])}
     >
       <Glyph
         icon={mark?.icon ?? Star}

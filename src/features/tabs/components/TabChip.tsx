@@ -39,11 +39,11 @@ export const TabChip = memo(function TabChip({
       onPress={() => on.open(tab.id)}
       onLayout={({ nativeEvent }) => on.measure(tab.id, nativeEvent.layout.width)}
       style={styles.target}
-      {...spokenActions({
-        [t('main.editTab')]: () => on.edit(tab.id),
-        [t('main.moveEarlier')]: () => on.step(tab, -1),
-        [t('main.moveLater')]: () => on.step(tab, 1),
-      })}
+      {...spokenActions(
+        [t('main.editTab'), () => on.edit(tab.id)],
+        [t('main.moveEarlier'), () => on.step(tab, -1)],
+        [t('main.moveLater'), () => on.step(tab, 1)],
+      )}
     >
       <View style={[styles.pill, selected && { backgroundColor: swatch.fill }]}>
         <View style={[styles.dot, { backgroundColor: selected ? swatch.text : swatch.fill }]} />

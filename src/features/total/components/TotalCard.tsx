@@ -27,7 +27,7 @@ export function TotalCard({ openTabId }: { openTabId: string | null }): ReactEle
           accessible
           collapsable={false}
           style={styles.content}
-          {...spokenActions({ [t('total.nextMode')]: total.cycle })}
+          {...spokenActions([t('total.nextMode'), total.cycle])}
         >
           <Label testID="total-label" kind="label" style={[styles.label, { color: swatch.muted }]}>
             {total.label}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { barPath, Drawing, type Outline } from '@/src/components/charts';
 import { Label, Touchable } from '@/src/components/core';
+import { ZERO } from '@/src/domain/amounts/cents';
 import { placeIn, type Axis } from '@/src/domain/amounts/scale';
 import type { MonthTotal } from '@/src/domain/book/monthEnds';
 import type { Instant } from '@/src/domain/time';
@@ -38,15 +39,15 @@ export function MonthBars({ months, chosen, onChoose, axis, slot }: Props): Reac
     const barWidth = Math.min(WIDEST_BAR, Math.round(slot * 0.62));
     const lines = axis.ticks.map((tick) => ({
       path: `M0 ${Math.round(yOf(tick)) + 0.5}H${width}`,
-      color: tick === 0n ? colors.outline : colors.line,
+      color: tick === ZERO ? colors.outline : colors.line,
       strokeWidth: 1,
     }));
     const bars = months.map(({ sum: { amount } }, index) => {
-      const height = amount === 0n ? 0 : Math.max(2, Math.abs(yOf(amount) - yOf(0n)));
-      const y = yOf(0n) + (amount < 0n ? 1 : -height);
+      const height = amount === ZERO ? 0 : Math.max(2, Math.abs(yOf(amount) - yOf(ZERO)));
+      const y = yOf(ZERO) + (amount < ZERO ? 1 : -height);
       return {
         path: barPath({ x: index * slot + (slot - barWidth) / 2, y, width: barWidth, height }, 4),
-        color: amount < 0n ? colors.graphNegative : colors.graph,
+        color: amount < ZERO ? colors.graphNegative : colors.graph,
       };
     });
     return [...lines, ...bars];

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Label } from '@/src/components/core';
@@ -7,6 +7,7 @@ import { axisOf, extentOf } from '@/src/domain/amounts/scale';
 import type { MonthTotal } from '@/src/domain/book/monthEnds';
 import type { Instant } from '@/src/domain/time';
 import { useServices } from '@/src/hooks/useServices';
+import { useWidth } from '@/src/hooks/useWidth';
 import { MonthBars, PLOT } from './MonthBars';
 
 export interface MonthChoice {
@@ -17,13 +18,13 @@ export interface MonthChoice {
 
 const NARROWEST_SLOT = 24;
 /** One canvas for a long period would be wider than a phone's graphics can hold. */
-const MONTHS_PER_CANVAS = 36;
+const MONTHS_PER_CANVAS = 24;
 
 /** Bars on a labelled axis. The list is inverted, so that it opens on the latest months. */
 export function MonthGraph({ months, chosen, onChoose }: MonthChoice): ReactElement {
   const { t } = useTranslation();
   const { formats } = useServices();
-  const [room, setRoom] = useState(0);
+  const [room, measuring] = useWidth();
   const axis = axisOf(extentOf(months.map(({ sum }) => sum.amount)));
   const slot = room / Math.min(months.length, Math.floor(room / NARROWEST_SLOT));
   const stretches = Array.from(
@@ -41,12 +42,7 @@ export function MonthGraph({ months, chosen, onChoose }: MonthChoice): ReactElem
           </Label>
         ))}
       </View>
-      <View
-        role="radiogroup"
-        aria-label={t('yearly.graph')}
-        style={styles.plot}
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout.width)}
-      >
+      <View role="radiogroup" aria-label={t('yearly.graph')} style={styles.plot} {...measuring}>
         <FlatList
           horizontal
           inverted
