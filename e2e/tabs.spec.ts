@@ -34,7 +34,7 @@ test('deleting for good asks first', async ({ app }) => {
 });
 
 test('a tab is renamed, recoloured, duplicated and dragged', async ({ app }) => {
-  const card = app.byId('total-label').locator('../../..');
+  const card = app.byId('total-card');
   await app.open('sample=usual');
   await doubleTap(app.tab('Bank'), 'mouse');
   await app.button('Rename').tap();

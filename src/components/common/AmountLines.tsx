@@ -5,8 +5,7 @@ import { SPACE, TARGET } from '@/src/constants/tokens';
 import type { Cents } from '@/src/domain/amounts/cents';
 import { isMixed, type Sum, type Valued } from '@/src/domain/amounts/sum';
 import { useServices } from '@/src/hooks/useServices';
-import { Figure, Label, toneOfAmount, toneOfChange } from '../core';
-import { Split } from '../layout';
+import { Figure, Label, toneOfAmount, toneOfChange, Split } from '../core';
 
 interface Props {
   title: string;

@@ -60,6 +60,11 @@ export function GroupedList<Row>({ groups, renderRow, head, ...list }: Props<Row
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACE.lg },
-  head: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  head: {
+    gap: SPACE.sm,
+    paddingTop: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
   title: { paddingHorizontal: SPACE.lg + SPACE.xs, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
 });

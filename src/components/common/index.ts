@@ -7,7 +7,7 @@ export { EmptyState } from './EmptyState';
 export { FaultBoundary } from './FaultBoundary';
 export { FormField } from './FormField';
 export { GroupedList, type GroupedListHandle, type RowGroup } from './GroupedList';
-export { itemGroups, ItemTick } from './ItemChecklist';
+export { itemGroups, ItemTick } from './ItemTick';
 export { Keypad } from './Keypad';
 export { LIST_SETTINGS } from './listSettings';
 export { MonthGrid, type DayState } from './MonthGrid';

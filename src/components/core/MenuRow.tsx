@@ -5,6 +5,7 @@ import { SPACE } from '@/src/constants/tokens';
 import { useSetting } from '@/src/hooks/useBook';
 import { Glyph } from './Glyph';
 import { Label } from './Label';
+import { Split } from './Split';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface MenuRowProps extends Pick<
@@ -17,6 +18,8 @@ export interface MenuRowProps extends Pick<
   /** Hidden when the user turns menu icons off. */
   icon?: LucideIcon;
   danger?: boolean;
+  /** An amount beside the title. */
+  figure?: ReactNode;
   /** Stands at the end of the row. */
   children?: ReactNode;
 }
@@ -28,15 +31,17 @@ export function MenuRow({
   hint,
   icon,
   danger,
+  figure,
   children,
   ...rest
 }: MenuRowProps): ReactElement {
   const showIcon = useSetting('showMenuIcons');
+  const words = <Label tone={danger ? 'danger' : 'text'}>{title}</Label>;
   return (
     <Touchable onPress={() => onPress()} style={styles.row} {...rest}>
       {icon && showIcon && <Glyph icon={icon} tone={danger ? 'danger' : 'accent'} />}
       <View style={styles.words}>
-        <Label tone={danger ? 'danger' : 'text'}>{title}</Label>
+        {figure ? <Split end={figure}>{words}</Split> : words}
         {hint !== undefined && (
           <Label kind="caption" tone="muted">
             {hint}

@@ -13,5 +13,6 @@ export { MenuRow } from './MenuRow';
 export { RoundButton } from './RoundButton';
 export { LinkRow, SwitchRow, TickRow } from './rows';
 export { SmallPrint } from './SmallPrint';
+export { Split } from './Split';
 export { Tag } from './Tag';
 export { Touchable } from './Touchable';

@@ -54,7 +54,13 @@ export function BarPage({
   return (
     <Frame aboveBar tint={tint}>
       <View style={styles.header}>
-        <Label role="heading" kind="title" maxFontSizeMultiplier={1} style={styles.fill}>
+        <Label
+          role="heading"
+          aria-level={1}
+          kind="title"
+          maxFontSizeMultiplier={1}
+          style={styles.fill}
+        >
           {title}
         </Label>
         {actions}
@@ -77,7 +83,7 @@ export function Page({ title, actions, children }: PageProps): ReactElement {
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />
-        <Label role="heading" kind="heading" style={styles.heading}>
+        <Label role="heading" aria-level={1} kind="heading" style={styles.heading}>
           {title}
         </Label>
         {actions}

@@ -4,5 +4,4 @@ export { Dialog } from './Dialog';
 export { OverlayHost } from './OverlayHost';
 export { BarPage, Frame, Page, PageBody, PageFoot } from './Page';
 export { Sheet } from './Sheet';
-export { Split } from './Split';
 export { TitledCard } from './TitledCard';

@@ -1,7 +1,9 @@
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Keypad } from '@/src/components/common';
-import { Button, Callout } from '@/src/components/core';
+import { Button, Callout, RoundButton } from '@/src/components/core';
 import { ButtonRow, Page, PageBody, PageFoot } from '@/src/components/layout';
 import { useItemForm } from '../hooks/useItemForm';
 import type { Round } from '../hooks/useRound';
@@ -13,6 +15,9 @@ export function ItemEditor({ round }: { round: Round }): ReactElement {
   const form = useItemForm(round);
   const { item, tabId, next, underWay } = round;
   const invalid = form.amount.cents === null;
+  // On a narrow phone three worded buttons would take a second line from the form.
+  const narrow = useWindowDimensions().width < 360;
+  const skip = { label: t('editor.skip'), onPress: form.skip };
   const title = underWay
     ? t('editor.roundTitle', { place: round.place + 1, total: round.length })
     : t(item ? 'editor.editTitle' : 'editor.newTitle');
@@ -31,7 +36,12 @@ export function ItemEditor({ round }: { round: Round }): ReactElement {
         {form.failure !== null && <Callout tone="danger" text={form.failure} />}
         <Keypad onKey={form.amount.press} />
         <ButtonRow>
-          {next && <Button look="plain" label={t('editor.skip')} onPress={form.skip} />}
+          {next &&
+            (narrow ? (
+              <RoundButton icon={SkipForward} {...skip} />
+            ) : (
+              <Button look="plain" {...skip} />
+            ))}
           {next && (
             <Button
               look="plain"

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Figure, Label } from '@/src/components/core';
-import { Split } from '@/src/components/layout';
+import { Card, Figure, Label, Split } from '@/src/components/core';
 import { RADIUS, SPACE } from '@/src/constants/tokens';
 import { makeStyles } from '@/src/hooks/useLook';
 import type { WidgetContent } from '@/src/ports/homeScreen';

@@ -24,7 +24,7 @@ export function LoginForm(): ReactElement {
   return (
     <PadBody>
       <View style={styles.name}>
-        <Logo size={56} />
+        <Logo size={40} />
         <Label kind="title">{t('common.appName')}</Label>
       </View>
       <PasscodePad
@@ -37,4 +37,6 @@ export function LoginForm(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ name: { alignItems: 'center', gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  name: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.md },
+});

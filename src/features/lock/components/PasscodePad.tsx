@@ -57,7 +57,7 @@ export function PasscodePad({ pad, title, hint, onBiometrics, onEnter }: Props):
 
   return (
     <Animated.View testID="passcode-pad" style={[styles.pad, shaken]}>
-      <Label role="heading" kind="heading" style={styles.centred}>
+      <Label role="heading" aria-level={1} kind="heading" style={styles.centred}>
         {title}
       </Label>
       <View

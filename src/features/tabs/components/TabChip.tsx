@@ -47,7 +47,11 @@ export const TabChip = memo(function TabChip({
     >
       <View style={[styles.pill, selected && { backgroundColor: swatch.fill }]}>
         <View style={[styles.dot, { backgroundColor: selected ? swatch.text : swatch.fill }]} />
-        <Label kind="label" numberOfLines={1} style={selected && { color: swatch.text }}>
+        <Label
+          kind="label"
+          numberOfLines={1}
+          style={[styles.name, selected && { color: swatch.text }]}
+        >
           {tab.name}
         </Label>
       </View>
@@ -60,6 +64,7 @@ export const useTabChipStyles = makeStyles((colors) => ({
   pill: {
     minHeight: 36,
     minWidth: TARGET,
+    maxWidth: 184,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -68,5 +73,6 @@ export const useTabChipStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
   },
+  name: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
 }));

@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { spokenActions, SumBlock } from '@/src/components/common';
 import { Label, RoundButton } from '@/src/components/core';
@@ -19,28 +19,36 @@ export function TotalCard({ openTabId }: { openTabId: string | null }): ReactEle
   const swatch = useSwatch(total.colorIndex);
   const doubleTap = useDoubleTap(total.cycle);
   const [choosing, setChoosing] = useState(false);
+  // Many subtotals on a small phone would otherwise leave the list no room.
+  const maxHeight = useWindowDimensions().height / 3;
 
   return (
-    <View style={[styles.card, { backgroundColor: swatch.fill }]}>
-      <GestureDetector gesture={doubleTap}>
-        <View
-          accessible
-          collapsable={false}
-          style={styles.content}
-          {...spokenActions([t('total.nextMode'), total.cycle])}
-        >
-          <Label testID="total-label" kind="label" style={[styles.label, { color: swatch.muted }]}>
-            {total.label}
-          </Label>
-          <SumBlock
-            testID="total-amount"
-            sum={total.sum}
-            facts={total.facts}
-            swatch={swatch}
-            write={total.write}
-          />
-        </View>
-      </GestureDetector>
+    <View testID="total-card" style={[styles.card, { backgroundColor: swatch.fill }]}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} style={{ maxHeight }}>
+        <GestureDetector gesture={doubleTap} touchAction="pan-y">
+          <View
+            accessible
+            collapsable={false}
+            style={styles.content}
+            {...spokenActions([t('total.nextMode'), total.cycle])}
+          >
+            <Label
+              testID="total-label"
+              kind="label"
+              style={[styles.label, { color: swatch.muted }]}
+            >
+              {total.label}
+            </Label>
+            <SumBlock
+              testID="total-amount"
+              sum={total.sum}
+              facts={total.facts}
+              swatch={swatch}
+              write={total.write}
+            />
+          </View>
+        </GestureDetector>
+      </ScrollView>
       <View style={styles.buttons}>
         <RoundButton
           look="bare"

@@ -78,9 +78,8 @@ export function TotalModeSheet({ openTabId, onClose }: Props): ReactElement {
               title={labelOf(summary)}
               checked={mode === totalMode}
               onPress={() => choose(mode)}
-            >
-              <Figure kind="label" text={shown.amount(amount, currencySymbol)} />
-            </TickRow>
+              figure={<Figure kind="label" text={shown.amount(amount, currencySymbol)} />}
+            />
           );
         })}
       </View>

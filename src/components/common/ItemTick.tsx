@@ -28,11 +28,12 @@ export function ItemTick({ item, checked, onToggle }: Props): ReactElement {
       hint={item.includeInTotal ? undefined : t('common.leftOut')}
       checked={checked}
       onPress={() => onToggle(item.id)}
-    >
-      <Figure
-        tone={toneOfAmount(item.amount)}
-        text={formats.amount(item.amount, item.currencySymbol)}
-      />
-    </TickRow>
+      figure={
+        <Figure
+          tone={toneOfAmount(item.amount)}
+          text={formats.amount(item.amount, item.currencySymbol)}
+        />
+      }
+    />
   );
 }
