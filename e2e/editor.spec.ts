@@ -135,6 +135,13 @@ test('the past can be filled in without touching today’s balance', async ({ ap
   await app.keys('700');
   await app.save();
   await expect(app.row('Savings')).toHaveText(/\$ 900.*\+200/);
+
+  await app.row('Savings').tap();
+  await app.choose('As of now', 'Feb 28');
+  await expect(app.text('Was 700')).toBeVisible();
+  await expect(app.byId('field-amount')).toBeFocused();
+  await app.page.keyboard.type('850\n');
+  await expect(app.row('Savings')).toHaveText(/\$ 900.*\+50/);
 });
 
 test('a failed write keeps the editor and what was typed, and leaving asks first', async ({

@@ -15,6 +15,13 @@ export function noonOf(at: Instant): Instant {
   return dayjs(at).startOf('day').hour(12).valueOf();
 }
 
+/** Noon on the last day of each of the months before this one, latest first. */
+export function pastMonthEnds(now: Instant, length: number): Instant[] {
+  return Array.from({ length }, (_, back) =>
+    noonOf(lastMonthEnd(dayjs(now).subtract(back, 'month').valueOf())),
+  );
+}
+
 export function isOverAMonthOld(at: Instant, now: Instant): boolean {
   return dayjs(at).add(1, 'month').isBefore(now);
 }

@@ -5,7 +5,7 @@ import { AmountField, FormField } from '@/src/components/common';
 import { Callout, Card, type FieldHandle } from '@/src/components/core';
 import { ChipRow } from '@/src/components/layout';
 import { LIMITS } from '@/src/constants/limits';
-import { dayEnd } from '@/src/domain/time';
+import { dayEnd, type Instant } from '@/src/domain/time';
 import { useServices } from '@/src/hooks/useServices';
 import type { ItemForm } from '../hooks/useItemForm';
 import type { Round } from '../hooks/useRound';
@@ -18,6 +18,13 @@ export function ItemFieldsCard({ form, round }: { form: ItemForm; round: Round }
   const amountField = useRef<FieldHandle>(null);
   const { control } = form;
   const { item, asOf } = round;
+
+  function redate(day: Instant | null): void {
+    round.setAsOf(day);
+    // The field can take the focus only once the sheet has gone.
+    requestAnimationFrame(() => amountField.current?.focus());
+  }
+
   return (
     <Card>
       <FormField
@@ -42,7 +49,7 @@ export function ItemFieldsCard({ form, round }: { form: ItemForm; round: Round }
           onSubmit={form.save}
         />
         <ChipRow>
-          <AsOfChip asOf={asOf} onChange={round.setAsOf} />
+          <AsOfChip asOf={asOf} onChange={redate} />
         </ChipRow>
         {item && asOf !== null && item.recordedAt > dayEnd(asOf) && (
           <Callout
