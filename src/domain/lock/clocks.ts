@@ -1,6 +1,6 @@
 import type { Instant } from '../time';
 
-export const BLOCK_MS = 30_000;
+const BLOCK_MS = 30_000;
 
 /** The user can set the clock, and the uptime stands still in deep sleep, so both are read. */
 export interface Reading {

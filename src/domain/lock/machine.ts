@@ -104,7 +104,7 @@ function answered(state: LockState, passed: boolean, now: Reading): LockState {
 
 /** A recovery ends in a login, unless its permit lapsed while the record was being written. */
 function withRecord(state: LockState, record: LockRecord, now: Reading): LockState {
-  const stored = remembering({ ...state, record }, { wasSet: true });
+  const stored = remembering({ ...state, record, permit: false }, { wasSet: true });
   return state.permit || !state.record ? unlocked(stored, now) : stored;
 }
 

@@ -9,14 +9,14 @@ import { PadBody } from './PadBody';
 import { PasscodePad } from './PasscodePad';
 
 interface Props {
-  onStored?: () => void;
+  store: (code: string) => Promise<void>;
   onCancel?: () => void;
 }
 
-export function NewCodeForm({ onStored, onCancel }: Props): ReactElement {
+export function NewCodeForm({ store, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const available = useBiometricsAvailable();
-  const { pad, repeating, clearable, submit } = useNewCode(onStored);
+  const { pad, repeating, clearable, submit } = useNewCode(store);
   const hasWidgets = useSetting('widgetItemIds').length > 0;
   const clearing = submit !== null && pad.code === '';
   return (

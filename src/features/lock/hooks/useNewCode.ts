@@ -6,7 +6,7 @@ import { useLockState } from '@/src/hooks/useLockState';
 import { useServices } from '@/src/hooks/useServices';
 import type { PadState } from '../components/PasscodePad';
 
-export interface NewCode {
+interface NewCode {
   pad: PadState;
   repeating: boolean;
   /** There is a code, which a blank one would clear. */
@@ -16,9 +16,9 @@ export interface NewCode {
 }
 
 /** A new code, typed twice. */
-export function useNewCode(onStored?: () => void): NewCode {
+export function useNewCode(write: (code: string) => Promise<void>): NewCode {
   const { t } = useTranslation();
-  const { lock, notices } = useServices();
+  const { notices } = useServices();
   const failureText = useFailureText();
   const clearable = useLockState().record !== null;
   const [first, setFirst] = useState<string | null>(null);
@@ -32,11 +32,8 @@ export function useNewCode(onStored?: () => void): NewCode {
   }
 
   function store(chosen: string): void {
-    lock.setCode(chosen).then(
-      () => {
-        notices.tell(t(chosen === '' ? 'lock.cleared' : 'lock.stored'));
-        onStored?.();
-      },
+    write(chosen).then(
+      () => notices.tell(t(chosen === '' ? 'lock.cleared' : 'lock.stored')),
       (error: unknown) => startOver(`${failureText(error)}\n${t('lock.oldCodeHolds')}`),
     );
   }

@@ -6,7 +6,7 @@ import { useServices } from '@/src/hooks/useServices';
 import type { CheckAnswer } from '@/src/services/lock/checks';
 import type { PadState } from '../components/PasscodePad';
 
-export interface Proof {
+interface Proof {
   pad: PadState;
   askBiometrics: (purpose: Purpose) => void;
 }

@@ -17,5 +17,9 @@ export function LoginScreen(): ReactElement {
     () => surface.onBack(permit ? lock.endPermit : surface.leaveApp),
     [lock, permit, surface],
   );
-  return <Frame>{permit ? <NewCodeForm onCancel={lock.endPermit} /> : <LoginForm />}</Frame>;
+  return (
+    <Frame>
+      {permit ? <NewCodeForm store={lock.setCode} onCancel={lock.endPermit} /> : <LoginForm />}
+    </Frame>
+  );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/src/components/layout';
 import type { RouteProps } from '@/src/contexts/routes';
@@ -13,22 +13,32 @@ export function PasscodeScreen({ route }: RouteProps<'Passcode'>): ReactElement 
   const { t } = useTranslation();
   const { lock } = useServices();
   const navigation = useNavigation();
-  const { record, permit, locked } = useLockState();
+  const { record, permit } = useLockState();
+  // Storing spends the permit, and the form should stay until the screen has gone.
+  const [storing, setStoring] = useState(false);
   const { keepLoginMinutes } = route.params;
-  // While the app is locked, a permit belongs to the recovery on Login.
-  const proved = !locked && (permit || !record);
+  const forCode = keepLoginMinutes === undefined;
 
   useEffect(() => () => void lock.endPermit(), [lock]);
   useEffect(() => {
-    if (proved && keepLoginMinutes !== undefined)
+    if (permit && !forCode)
       void lock.setKeepLogin(keepLoginMinutes).then(() => navigation.goBack());
-  }, [keepLoginMinutes, lock, navigation, proved]);
+  }, [forCode, keepLoginMinutes, lock, navigation, permit]);
+
+  function store(code: string): Promise<void> {
+    setStoring(true);
+    return lock
+      .setCode(code)
+      .then(() => (navigation.isFocused() ? navigation.goBack() : undefined))
+      .finally(() => setStoring(false));
+  }
 
   return (
-    <Page title={t(keepLoginMinutes === undefined ? 'lock.passcode' : 'lock.keepLogin')}>
-      {!proved && !locked && <CurrentCodeForm />}
-      {proved && keepLoginMinutes === undefined && (
-        <NewCodeForm onStored={() => navigation.goBack()} />
+    <Page title={t(forCode ? 'lock.passcode' : 'lock.keepLogin')}>
+      {forCode && (permit || storing || !record) ? (
+        <NewCodeForm store={store} />
+      ) : (
+        <CurrentCodeForm />
       )}
     </Page>
   );
