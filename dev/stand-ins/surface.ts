@@ -4,12 +4,15 @@ import { FONT } from '@/src/constants/tokens';
 import type { Surface } from '@/src/ports/surface';
 import type { Unsubscribe } from '@/src/ports/system';
 
-const BOLD_JAPANESE = 'local("Noto Sans CJK JP Bold"), local("HiraginoSans-W6"), local("Yu Gothic Bold")';
+const BOLD_JAPANESE =
+  'local("Noto Sans CJK JP Bold"), local("HiraginoSans-W6"), local("Yu Gothic Bold")';
 
 async function loadFonts(): Promise<void> {
   // A phone falls back to a Japanese face of the same weight by itself.
   for (const family of [FONT.semibold, FONT.bold, FONT.serif]) {
-    document.fonts.add(new FontFace(family, BOLD_JAPANESE, { unicodeRange: 'U+3000-9FFF, U+FF00-FFEF' }));
+    document.fonts.add(
+      new FontFace(family, BOLD_JAPANESE, { unicodeRange: 'U+3000-9FFF, U+FF00-FFEF' }),
+    );
   }
   await Promise.all(
     Object.entries(FONT_FILES).map(async ([family, file]) =>

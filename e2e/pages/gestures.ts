@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-export type Hand = 'touch' | 'mouse';
+type Hand = 'touch' | 'mouse';
 interface Point {
   x: number;
   y: number;

@@ -4,6 +4,17 @@ export const RADIUS = { field: 14, card: 20, sheet: 24, pill: 999 } as const;
 
 /** The least size of anything that can be tapped. */
 export const TARGET = 44;
+/** The shape of a chip, inside its larger target. */
+export const PILL = {
+  minHeight: 36,
+  minWidth: TARGET,
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  gap: 6,
+  paddingHorizontal: SPACE.md,
+  borderRadius: RADIUS.pill,
+} as const;
 /** On a tablet, content stands in a column of this width. */
 export const COLUMN_WIDTH = 640;
 

@@ -1,5 +1,4 @@
-export type RefusalReason =
-  'tabLimit' | 'onlyEntry' | 'gone' | 'presetLimit' | 'widgetLimit' | 'unproved';
+type RefusalReason = 'tabLimit' | 'onlyEntry' | 'gone' | 'presetLimit' | 'widgetLimit' | 'unproved';
 
 /** An action that a rule forbids. The user is shown the reason. */
 export class Refusal extends Error {

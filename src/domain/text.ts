@@ -5,16 +5,16 @@ export function codePointLength(text: string): number {
 /** Control characters other than the line feed. SQLite would cut text short at a NUL. */
 const CONTROLS = /[^\n\x20-\x7e\xa0-\uffff]/g;
 
-/** A surrogate without its partner, which UTF-8 cannot hold. */
-const HALF_CHARACTERS = /[\ud800-\udfff]/gu;
+/** Replaces a surrogate without its partner, which UTF-8 cannot hold. */
+function wellFormed(text: string): string {
+  return text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, (units) =>
+    units.length === 2 ? units : '\ufffd',
+  );
+}
 
 /** Text as it is stored: trimmed, with line breaks as LF and no other control character. */
 export function cleanText(text: string): string {
-  return text
-    .replace(/\r\n?/g, '\n')
-    .replace(CONTROLS, ' ')
-    .replace(HALF_CHARACTERS, '\ufffd')
-    .trim();
+  return wellFormed(text).replace(/\r\n?/g, '\n').replace(CONTROLS, ' ').trim();
 }
 
 export function cleanLine(text: string): string {

@@ -5,7 +5,7 @@ import { useServices } from './useServices';
 
 const PAGE = 60;
 
-export interface EntryPages {
+interface EntryPages {
   /** Undefined until the first page is read. */
   entries: EntryLine[] | undefined;
   loadMore: () => void;

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from './useServices';
 
-export interface LeaveGuard {
+interface LeaveGuard {
   /** Resolves to true if there is nothing to lose, or the user agrees to lose it. */
   mayDiscard: () => Promise<boolean>;
   /** Goes back without asking. */

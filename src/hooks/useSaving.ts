@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useFailureText } from './useAction';
 import { useServices } from './useServices';
 
-export interface Saving {
+interface Saving {
   failure: string | null;
   /** A form is saved once: after a call, further ones do nothing unless it failed. */
   save: (write: () => Promise<unknown>, onSaved: () => void) => void;

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useServices } from './useServices';
 
-export interface Task {
+interface Task {
   busy: boolean;
   /** Does nothing while the last run is under way. A failure is told to the user. */
   run: (work: () => Promise<unknown>) => void;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export interface ToggledIds {
+interface ToggledIds {
   ids: ReadonlySet<string>;
   toggle: (id: string) => void;
   clear: () => void;

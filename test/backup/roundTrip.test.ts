@@ -107,6 +107,7 @@ test('the ordinary re-savings of a backup restore the same data', async () => {
     json,
     `\uFEFF${JSON.stringify(data, null, '\t').replaceAll('\n', '\r\n')}\r\n`,
     json.replace(/"amount":"([^"]+)"/g, '"amount":$1'),
+    json.replace(/T([\d:.]+)Z/g, ' $1+0000'),
     JSON.stringify({ note: { by: 'an editor' }, ...data, settings: undefined }),
     await zipOf({
       'Backups/コピー.txt': json,

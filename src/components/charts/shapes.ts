@@ -7,7 +7,7 @@ export interface Outline {
   opacity?: number;
 }
 
-export interface Box {
+interface Box {
   x: number;
   y: number;
   width: number;

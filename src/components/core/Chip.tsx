@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE, TARGET } from '@/src/constants/tokens';
+import { PILL, TARGET } from '@/src/constants/tokens';
 import { makeStyles } from '@/src/hooks/useLook';
 import { Glyph } from './Glyph';
 import { Label } from './Label';
@@ -45,14 +45,7 @@ export function Chip({
 const useStyles = makeStyles((colors) => ({
   target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center' },
   pill: {
-    minHeight: 36,
-    minWidth: TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.pill,
+    ...PILL,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,

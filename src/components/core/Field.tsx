@@ -18,7 +18,7 @@ export interface FieldHandle {
   focus(): void;
 }
 
-export interface FieldProps extends TextInputProps {
+interface FieldProps extends TextInputProps {
   ref?: Ref<FieldHandle>;
   label: string;
   /** The field's limit, shown beside the label. */

@@ -7,7 +7,7 @@ export { ControlRow } from './ControlRow';
 export { Field, type FieldHandle } from './Field';
 export { Figure, toneOfAmount, toneOfChange } from './Figure';
 export { Glyph } from './Glyph';
-export { Label, typefaceOf } from './Label';
+export { Label } from './Label';
 export { Logo } from './Logo';
 export { MenuRow } from './MenuRow';
 export { RoundButton } from './RoundButton';

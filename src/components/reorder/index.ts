@@ -1,4 +1,4 @@
 export { indexAt, spanAt, type Span, type Track } from './dragGesture';
 export { OrderRow } from './OrderRow';
 export { LiftedRow, ReorderSlot } from './ReorderParts';
-export { useReorder, type Reorder } from './useReorder';
+export { useReorder } from './useReorder';

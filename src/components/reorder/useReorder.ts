@@ -16,7 +16,7 @@ interface Options<Row> {
   leftMargin?: number;
 }
 
-export interface Reorder<Row> {
+interface Reorder<Row> {
   gesture: PanGesture;
   lifted: Row | undefined;
   liftedPosition: SharedValue<number>;

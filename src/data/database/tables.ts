@@ -1,7 +1,7 @@
 import type { Entry, ItemFields, Tab } from '@/src/domain/book/model';
 import type { SqlConnection } from '@/src/ports/database';
 
-export interface Table<T> {
+interface Table<T> {
   name: string;
   columns: readonly (keyof T & string)[];
 }

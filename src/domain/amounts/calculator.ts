@@ -3,8 +3,8 @@ import { divideRounded, fitsAnItem, type Cents } from './cents';
 import { bareText, MINUS } from './display';
 import { readNumeral } from './numeral';
 
-export type AmountProblem = 'blank' | 'unreadable' | 'divisionByZero' | 'outOfRange' | 'tooLong';
-export type Calculation = { cents: Cents; problem: null } | { cents: null; problem: AmountProblem };
+type AmountProblem = 'blank' | 'unreadable' | 'divisionByZero' | 'outOfRange' | 'tooLong';
+type Calculation = { cents: Cents; problem: null } | { cents: null; problem: AmountProblem };
 
 interface Ratio {
   over: bigint;
@@ -12,7 +12,7 @@ interface Ratio {
 }
 
 /** One operand with the operator before it. The first has `+`. */
-export interface Step {
+interface Step {
   operator: string;
   negative: boolean;
   operand: string;

@@ -35,7 +35,7 @@ export function bareText(cents: Cents): string {
 }
 
 /** The size of an amount as the locale writes it, without a sign: `120,000`, `12.50`. */
-export function groupedText(cents: Cents, style: NumberStyle): string {
+function groupedText(cents: Cents, style: NumberStyle): string {
   const { whole, fraction } = digitsOf(cents);
   let text = whole.slice(-3);
   for (let end = whole.length - 3; end > 0; end -= style.upperGroupSize) {
@@ -57,7 +57,7 @@ export function changeText(cents: Cents, style: NumberStyle): string {
 }
 
 /** Names for large numbers: the first stands for `zeros` zeros, and each next for as many more. */
-export interface LargeUnits {
+interface LargeUnits {
   zeros: number;
   names: readonly string[];
 }

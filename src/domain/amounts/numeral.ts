@@ -1,4 +1,4 @@
-export interface Numeral {
+interface Numeral {
   whole: string;
   fraction: string;
 }

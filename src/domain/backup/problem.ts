@@ -2,7 +2,7 @@ export const BACKUP_VERSION = 1;
 /** The most that a backup may hold, unpacked. */
 export const MAX_BACKUP_BYTES = 100_000_000;
 
-export type BackupCause =
+type BackupCause =
   | 'unopenable'
   | 'empty'
   | 'tooLarge'

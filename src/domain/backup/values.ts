@@ -104,13 +104,13 @@ export const readAmount: Reader<Cents> = (value) => {
   return cents;
 };
 
-const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?(?:Z|[+-]\d\d:\d\d)$/;
+const ISO_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?(?:Z|[+-]\d\d:?\d\d)$/;
 const EARLIEST = Date.UTC(1969, 11, 31);
 const LATEST = Date.UTC(9999, 11, 31);
 
 export const readInstant: Reader<Instant> = (value) => {
   insist(typeof value === 'string' && ISO_TIME.test(value));
-  const instant = Date.parse(value);
+  const instant = Date.parse(value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'));
   const day = Number(value.slice(8, 10));
   // `Date.parse` would roll 30 February into March.
   insist(

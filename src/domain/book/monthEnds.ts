@@ -14,7 +14,7 @@ export interface MonthTotal {
   onYear: Cents | null;
 }
 
-export type ItemTimeline = Timeline & Pick<Valued, 'currencySymbol'>;
+type ItemTimeline = Timeline & Pick<Valued, 'currencySymbol'>;
 
 /** The first instant of each month from that of `from` to that of `now`. */
 function monthStarts(from: Instant, now: Instant): Instant[] {

@@ -8,7 +8,7 @@ type Comparison = (a: Item, b: Item) => number;
 let collator: Intl.Collator | undefined;
 
 /** The collator ties hiragana with katakana, so code points settle those. */
-export function compareKana(a: string, b: string): number {
+function compareKana(a: string, b: string): number {
   collator ??= new Intl.Collator('ja', { numeric: true });
   return collator.compare(a, b) || Number(a > b) - Number(a < b);
 }

@@ -35,7 +35,7 @@ export function useEntrySubject({
   return item && entry && { item, entry, newestTwo };
 }
 
-export interface EntryForm {
+interface EntryForm {
   amount: AmountEntry;
   recordedAt: Instant;
   /** Keeps the time between 1970 and now. */
@@ -58,7 +58,8 @@ export function useEntryForm({ item, entry, newestTwo }: EntrySubject): EntryFor
   const edited = { ...entry, recordedAt, amount: amount.cents ?? entry.amount };
   const newLatest = latestAfterEdit(newestTwo, edited);
   const [latest, secondLatest] = newestTwo;
-  const money = (cents: Cents): string => formats.amount(cents, item.currencySymbol).replace(' ', '\u00a0');
+  const money = (cents: Cents): string =>
+    formats.amount(cents, item.currencySymbol).replace(' ', '\u00a0');
 
   async function remove(): Promise<void> {
     const confirmed = await notices.ask({

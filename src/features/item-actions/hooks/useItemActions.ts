@@ -10,7 +10,7 @@ import { useBook } from '@/src/hooks/useBook';
 import { useServices } from '@/src/hooks/useServices';
 import { useTabName } from '@/src/hooks/useTabName';
 
-export interface ItemActions {
+interface ItemActions {
   counted: boolean;
   tabIds: string[];
   /** Where the item stands in the list, and how long that is. */

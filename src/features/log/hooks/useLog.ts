@@ -21,7 +21,7 @@ export function withItems(entries: readonly EntryLine[], items: readonly Item[])
   });
 }
 
-export interface UpdateLog {
+interface UpdateLog {
   empty: boolean;
   days: RowGroup<LoggedEntry>[];
   loadMore: () => void;

@@ -5,7 +5,7 @@ import { useSetting } from '@/src/hooks/useBook';
 import { useServices } from '@/src/hooks/useServices';
 import { isWaiting, type PurchaseOutcome, type PurchaseState } from '@/src/services/purchase';
 
-export interface PurchaseView extends Pick<PurchaseState, 'offer' | 'busy'> {
+interface PurchaseView extends Pick<PurchaseState, 'offer' | 'busy'> {
   owned: boolean;
   canBuy: boolean;
   message: { text: string; tone: 'accent' | 'warning' | 'danger' } | null;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { spokenActions } from '@/src/components/common';
 import { Label, Touchable } from '@/src/components/core';
-import { RADIUS, SPACE, TARGET } from '@/src/constants/tokens';
+import { PILL, RADIUS, TARGET } from '@/src/constants/tokens';
 import type { Tab } from '@/src/domain/book/model';
 import { makeStyles } from '@/src/hooks/useLook';
 import { useSwatch } from '@/src/hooks/useSwatch';
@@ -62,15 +62,8 @@ export const TabChip = memo(function TabChip({
 export const useTabChipStyles = makeStyles((colors) => ({
   target: { minHeight: TARGET, justifyContent: 'center', paddingRight: 6 },
   pill: {
-    minHeight: 36,
-    minWidth: TARGET,
+    ...PILL,
     maxWidth: 184,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
   },
   name: { flexShrink: 1 },

@@ -3,7 +3,7 @@ import type { ScrollView, ScrollViewProps } from 'react-native';
 import type { Span, Track } from '@/src/components/reorder';
 import type { Tab } from '@/src/domain/book/model';
 
-export interface StripTrack {
+interface StripTrack {
   track: Track;
   scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   measure: (tabId: string, width: number) => void;

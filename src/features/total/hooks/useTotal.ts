@@ -11,7 +11,7 @@ import { useServices } from '@/src/hooks/useServices';
 import { useShownAmounts, type ShownAmounts } from '@/src/hooks/useShownAmounts';
 import { useTabName } from '@/src/hooks/useTabName';
 
-export interface Total {
+interface Total {
   label: string;
   sum: Sum;
   write: ShownAmounts['amount'];
