@@ -29,8 +29,9 @@ interface UpdateLog {
 
 export function useLog(): UpdateLog {
   const { formats } = useServices();
-  const items = liveItems(useBook().book);
+  const { book } = useBook();
   const { entries = [], loadMore } = useEntryPages();
+  const items = liveItems(book);
   const days = runsOf(withItems(entries, items), ({ entry }) => dayEnd(entry.recordedAt));
   return {
     empty: items.length === 0,
