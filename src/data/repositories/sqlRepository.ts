@@ -60,7 +60,7 @@ export function createSqlRepository(file: DatabaseFile): Repository {
         history: await selectAllEntries(db),
       })),
     replaceAll(archive, onProgress) {
-      const replace = (): Promise<void> => write((db) => writeArchive(db, archive, onProgress));
+      const replace = (): Promise<void> => read((db) => writeArchive(db, archive, onProgress));
       return replace().catch(async (error: unknown) => {
         // A file can open and still be damaged further in, where no transaction can mend it.
         if (!String(error).includes('disk image is malformed')) throw error;

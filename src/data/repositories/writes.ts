@@ -2,6 +2,7 @@ import type { Archive, Standing } from '@/src/domain/book/model';
 import { itemsWithChangedHistory, type Patch } from '@/src/domain/book/patch';
 import type { Instant } from '@/src/domain/time';
 import type { SqlConnection } from '@/src/ports/database';
+import { inTransaction } from '../database/connection';
 import { deleteByIds, ENTRIES, ITEMS, TABS, upsert } from '../database/tables';
 import { refreshStandings } from './bookQueries';
 
@@ -31,7 +32,7 @@ export async function writePatch(
   return refreshStandings(db, itemsWithChangedHistory(patch), monthEnd);
 }
 
-export async function writeArchive(
+async function refill(
   db: SqlConnection,
   { history, ...rest }: Archive,
   onProgress?: (share: number) => void,
@@ -49,4 +50,18 @@ export async function writeArchive(
     rest.items.map((item) => item.id),
     Number.MAX_SAFE_INTEGER,
   );
+}
+
+/** With foreign keys off, SQLite empties a table whole and not row by row. They are checked at the end. */
+export async function writeArchive(
+  db: SqlConnection,
+  archive: Archive,
+  onProgress?: (share: number) => void,
+): Promise<void> {
+  await db.execAsync('PRAGMA foreign_keys = OFF');
+  await inTransaction(db, async () => {
+    await refill(db, archive, onProgress);
+    const strays = await db.getAllAsync('PRAGMA foreign_key_check', {});
+    if (strays.length > 0) throw new Error('An entry names a missing item');
+  }).finally(() => db.execAsync('PRAGMA foreign_keys = ON'));
 }
