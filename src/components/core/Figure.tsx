@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { MAX_SYSTEM_SCALE } from '@/src/constants/tokens';
 import type { Cents } from '@/src/domain/amounts/cents';
 import { useLook } from '@/src/hooks/useLook';
+import { useWidth } from '@/src/hooks/useWidth';
 import { Label, typefaceOf, type LabelProps, type Tone } from './Label';
 
 interface Props extends Pick<LabelProps, 'kind' | 'tone' | 'style' | 'testID'> {
@@ -29,6 +30,28 @@ export function toneOfChange(cents: Cents): Tone {
   return cents < 0n ? 'danger' : 'accent';
 }
 
+/** Every place for a figure is at least this wide, on the narrowest phone. */
+const SURE_ROOM = 190;
+
+function Shrinking({
+  width,
+  fontSize,
+  style,
+  ...rest
+}: LabelProps & { width: number; fontSize: number }): ReactElement {
+  const [room, measuring] = useWidth();
+  return (
+    <View style={[styles.box, { width }]} {...measuring}>
+      <Label
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[style, { fontSize: (fontSize * Math.min(room || width, width)) / width }]}
+        {...rest}
+      />
+    </View>
+  );
+}
+
 /** An amount on one line. Where there is too little room it shrinks, and is never cut off. */
 export function Figure({
   text,
@@ -41,24 +64,11 @@ export function Figure({
   const width = Math.ceil(
     emWidth(text) * fontSize * Math.min(PixelRatio.getFontScale(), MAX_SYSTEM_SCALE),
   );
-  const [room, setRoom] = useState(Infinity);
-  return (
-    <View
-      style={[styles.box, { width }]}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setRoom(layout.width > 0 && layout.width < width - 1 ? layout.width : Infinity)
-      }
-    >
-      <Label
-        kind={kind}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={[styles[align], room < width && { fontSize: (fontSize * room) / width }, style]}
-        {...rest}
-      >
-        {text}
-      </Label>
-    </View>
+  const label = { ...rest, kind, style: [styles[align], style], children: text };
+  return width <= SURE_ROOM ? (
+    <Label {...label} />
+  ) : (
+    <Shrinking key={width} width={width} fontSize={fontSize} {...label} />
   );
 }
 
