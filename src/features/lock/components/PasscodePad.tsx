@@ -123,5 +123,5 @@ const useStyles = makeStyles((colors) => ({
   },
   filled: { borderColor: colors.accent, backgroundColor: colors.accent },
   input: { position: 'absolute', width: 1, height: 1, opacity: 0 },
-  words: { minHeight: 44, maxWidth: 340, justifyContent: 'center' },
+  words: { minHeight: 44, maxWidth: 340, justifyContent: 'center', paddingVertical: SPACE.xs },
 }));
