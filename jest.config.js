@@ -4,6 +4,7 @@ const ON_PHONE = '<rootDir>/test/phone/';
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: 2,
   projects: [
     {
       displayName: 'logic',

@@ -10,7 +10,10 @@ test('acceptance 10: backup and restore', async ({ app }) => {
   const file = await app.makeBackup();
   await expect(app.byId('make-backup')).toContainText('Last made');
   await app.tab('Balances').tap();
-  for (const name of ['Savings', 'Wallet']) await app.rowAction(name, 'Delete');
+  for (const name of ['Savings', 'Wallet']) {
+    await app.rowAction(name, 'Delete');
+    await expect(app.row(name)).toHaveCount(0);
+  }
   await app.addItem('Newer', 1);
 
   await app.inSettings(async () => {

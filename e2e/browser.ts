@@ -14,7 +14,7 @@ function findChromium() {
 
 export const launchOptions = {
   executablePath: process.env.CHROMIUM ?? findChromium(),
-  args: ['--disable-background-networking'],
+  args: ['--disable-background-networking', '--disable-gpu'],
 };
 
 export const PHONE = {

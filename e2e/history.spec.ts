@@ -42,7 +42,7 @@ test('an entry’s date, time and amount change, and the form says what the item
   await app.button(/^Time/).tap();
   for (const choice of ['23', ':30', ':37']) await app.radio(choice).tap();
   await app.button('Done').tap();
-  await expect(app.text(/Savings will show \$ 120,000/)).toBeVisible();
+  await expect(app.text('Savings will show $ 120,000')).toBeVisible();
   await app.save();
   await expect(entries).toHaveText([/120,000/, /Mar 2, 2026.*80,000.*11:37 PM/]);
   await app.back();
@@ -53,7 +53,7 @@ test('an entry is deleted after a confirmation, but never the only one', async (
   const entries = await openTwoEntries(app);
   await entries.first().tap();
   await app.button('Delete entry').tap();
-  await expect(app.text(/Savings will show \$ 120,000/)).toBeVisible();
+  await expect(app.text('Savings will show $ 120,000')).toBeVisible();
   await app.confirm();
   await expect(entries).toHaveCount(1);
   await entries.tap();

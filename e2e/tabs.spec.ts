@@ -54,6 +54,7 @@ test('a tab is renamed, recoloured, duplicated and dragged', async ({ app }) => 
   await app.inSettings(async () => {
     await app.button(/^Colours/).tap();
     await app.choose('B copy', 'Plum');
+    await expect(app.button(/^B copy/)).toContainText('Plum');
     await app.back();
   });
   await app.open();
@@ -73,7 +74,10 @@ test('a mark gathers an item in favourites, and a long press changes its style',
   await app.button('Jump to favourites').tap();
   await expect(app.total).toHaveText('$ 150');
   await expect(app.checkbox('Favourite: Card').locator('.lucide-heart')).toBeVisible();
-  for (const name of ['Wallet', 'Card']) await app.checkbox(`Favourite: ${name}`).tap();
+  for (const name of ['Wallet', 'Card']) {
+    await app.checkbox(`Favourite: ${name}`).tap();
+    await expect(app.row(name)).toHaveCount(0);
+  }
   await expect(app.text('No favourites yet')).toBeVisible();
 });
 

@@ -1,6 +1,9 @@
 import { fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, View } from 'react-native';
 import { requireStoreBilling } from '@/modules/store-billing';
+
+// Jest's views have no layout.
+Object.assign(View.prototype, { getBoundingClientRect: () => ({ width: 300 }) });
 
 const SLOWLY = { timeout: 20_000 };
 
