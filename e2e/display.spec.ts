@@ -12,9 +12,17 @@ test('each display setting shows at once, and is kept', async ({ app }) => {
   expect(await newRowIsAbove()).toBe(false);
 
   await app.inSettings(async () => {
-    await app.page.getByRole('radiogroup', { name: 'Font size' }).getByText('Large').tap();
-    for (const choice of ['Bold', 'Top']) await app.radio(choice).tap();
-    for (const setting of ['Menu icons', 'Show date', 'Show time']) await app.toggle(setting).tap();
+    for (const [control, checked] of [
+      [app.page.getByRole('radiogroup', { name: 'Font size' }).getByRole('radio').last(), true],
+      [app.radio('Bold'), true],
+      [app.radio('Top'), true],
+      [app.toggle('Menu icons'), false],
+      [app.toggle('Show date'), false],
+      [app.toggle('Show time'), true],
+    ] as const) {
+      await control.tap();
+      await expect(control).toBeChecked({ checked });
+    }
   });
   for (const launch of [async () => {}, () => app.open()]) {
     await launch();

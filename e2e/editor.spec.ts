@@ -172,6 +172,7 @@ test('the keypad size and the presets are kept, and reach the editor', async ({ 
   await app.page.getByRole('radiogroup', { name: 'Keypad size' }).getByText('Small').tap();
   await app.button(/^Currency presets/).tap();
   await app.button('Remove £').tap();
+  await expect(app.button('Remove £')).toHaveCount(0);
   await app.button('Add symbol').tap();
   await app.byId('field-name').fill('zł');
   await app.save();

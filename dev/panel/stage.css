@@ -74,3 +74,8 @@
   display: flex !important;
   content-visibility: hidden;
 }
+/* A swipe past the end of a graph must not take the browser back a page. */
+html,
+body {
+  overscroll-behavior: none;
+}

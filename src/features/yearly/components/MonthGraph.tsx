@@ -47,6 +47,11 @@ export function MonthGraph({ months, chosen, onChoose }: MonthChoice): ReactElem
           horizontal
           inverted
           data={room > 0 ? stretches : []}
+          getItemLayout={(_, index) => ({
+            index,
+            offset: index * MONTHS_PER_CANVAS * slot,
+            length: (stretches[index]?.length ?? 0) * slot,
+          })}
           initialNumToRender={1}
           windowSize={3}
           showsHorizontalScrollIndicator={false}
